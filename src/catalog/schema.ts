@@ -4,7 +4,15 @@ import { REPEATS } from '../domain/recurrence';
 import { DATE_CATEGORIES, MAX_OFFSET_DAYS } from '../domain/trackedDate';
 
 export const GUIDE_TOPICS = ['family', 'immigration', 'employmentInsurance', 'everyday', 'laws'] as const;
-export const LIFE_EVENT_IDS = ['newBaby', 'jobLoss', 'moving', 'arriving', 'retirement', 'death', 'general'] as const;
+export const LIFE_EVENT_IDS = [
+  'newBaby',
+  'jobLoss',
+  'moving',
+  'arriving',
+  'retirement',
+  'death',
+  'general',
+] as const;
 
 // prettier-ignore
 const ICON_NAMES = [
