@@ -1,30 +1,40 @@
-import MiniSearch from 'minisearch';
 import type { Language } from '../domain/language';
-import { normalizeText } from '../domain/textNormalization';
 import type { Catalog } from './schema';
-import { listSearchDocuments, SEARCH_FIELDS, type SearchKind, type SearchResult } from './searchDocuments';
+import { selectRelevantEntries } from './searchCutoff';
+import type { SearchKind, SearchResult } from './searchDocuments';
+import { createEmptyIndex, listIndexingTasks, type SearchIndex } from './searchIndexing';
+import { parseQuery } from './searchQuery';
+import { rankEntries } from './searchRanking';
 
-export type { SearchKind, SearchResult };
+export type { SearchIndex, SearchKind, SearchResult };
 
-export interface SearchIndex {
-  miniSearch: MiniSearch;
-  results: SearchResult[];
-}
+const CHUNK_DURATION_MS = 4;
 
+/** Indexes `catalog` in `language` and in French. */
 export function createSearchIndex(catalog: Catalog, language: Language): SearchIndex {
-  const documents = listSearchDocuments(catalog, language);
-  const miniSearch = new MiniSearch({ fields: [...SEARCH_FIELDS], processTerm: normalizeText });
-  miniSearch.addAll(documents.map((document, id) => ({ ...document, id })));
-  return { miniSearch, results: documents.map((document) => document.result) };
+  const index = createEmptyIndex(language);
+  for (const runTask of listIndexingTasks(index, catalog, language)) runTask();
+  return index;
 }
 
+/** Builds the same index as `createSearchIndex`, yielding to the event loop every few milliseconds. */
 export async function createSearchIndexAsync(catalog: Catalog, language: Language): Promise<SearchIndex> {
-  return createSearchIndex(catalog, language);
+  const index = createEmptyIndex(language);
+  let chunkStartTime = performance.now();
+  for (const runTask of listIndexingTasks(index, catalog, language)) {
+    if (performance.now() - chunkStartTime >= CHUNK_DURATION_MS) {
+      await new Promise((resolve) => setTimeout(resolve, 0));
+      chunkStartTime = performance.now();
+    }
+    runTask();
+  }
+  return index;
 }
 
+/** Returns the entries relevant to `query`, best first. With `kind`, ranks only the entries of that kind. */
 export function searchCatalog(index: SearchIndex, query: string, kind?: SearchKind): SearchResult[] {
-  return index.miniSearch
-    .search(query, { prefix: true, fuzzy: 0.2, boost: { names: 4, keywords: 3, body: 0.3 } })
-    .flatMap((match) => index.results[match.id] ?? [])
-    .filter((result) => kind === undefined || result.kind === kind);
+  const rankedEntries = rankEntries(index, parseQuery(index, query)).filter(
+    ({ entry }) => kind === undefined || entry.result.kind === kind,
+  );
+  return selectRelevantEntries(rankedEntries).map(({ entry }) => entry.result);
 }

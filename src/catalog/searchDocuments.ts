@@ -10,9 +10,9 @@ export interface SearchResult {
   title: string;
 }
 
-export const SEARCH_FIELDS = ['names', 'keywords', 'lifeEvents', 'summary', 'body'] as const;
+export const FIELD_WEIGHTS = { names: 3, keywords: 2.5, lifeEvents: 0.8, summary: 1, body: 0.4 };
 
-export type SearchField = (typeof SEARCH_FIELDS)[number];
+export type SearchField = keyof typeof FIELD_WEIGHTS;
 
 /** A catalog entry as the texts of each indexed field. */
 export interface SearchDocument extends Record<SearchField, string[]> {
