@@ -1,0 +1,6 @@
+import { render } from '@testing-library/react-native';
+import { AdSlot } from './AdSlot';
+
+test('renders nothing', () => {
+  expect(render(<AdSlot />).toJSON()).toBeNull();
+});

@@ -1,0 +1,8 @@
+import { getLocales } from 'expo-localization';
+import { Platform } from 'react-native';
+import type { Device } from '../adapters/system';
+
+export const device: Device = {
+  platform: Platform.OS === 'ios' ? 'ios' : 'android',
+  getLanguageCodes: () => getLocales().flatMap(({ languageCode }) => languageCode ?? []),
+};
