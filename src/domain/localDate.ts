@@ -45,7 +45,13 @@ export function hourToLocalTime(hour: number): LocalTime {
 /** Returns the instant at which the device's clock shows `time` on `date`. */
 export function toInstant(date: LocalDate, time: LocalTime = '12:00'): Date {
   const [year, month, day] = [date.slice(0, 4), date.slice(5, 7), date.slice(8)];
-  return new Date(Number(year), Number(month) - 1, Number(day), Number(time.slice(0, 2)), Number(time.slice(3)));
+  return new Date(
+    Number(year),
+    Number(month) - 1,
+    Number(day),
+    Number(time.slice(0, 2)),
+    Number(time.slice(3)),
+  );
 }
 
 export function addDays(date: LocalDate, dayCount: number): LocalDate {
@@ -68,7 +74,8 @@ export function countDaysBetween(start: LocalDate, end: LocalDate): number {
 
 /** Counts the whole months from `start` to a later `end`. */
 export function countMonthsBetween(start: LocalDate, end: LocalDate): number {
-  const monthCount = (getYear(end) - getYear(start)) * 12 + toUtcDate(end).getUTCMonth() - toUtcDate(start).getUTCMonth();
+  const monthCount =
+    (getYear(end) - getYear(start)) * 12 + toUtcDate(end).getUTCMonth() - toUtcDate(start).getUTCMonth();
   return addMonths(start, monthCount) > end ? monthCount - 1 : monthCount;
 }
 

@@ -16,7 +16,11 @@ const FOLLOWING_CYCLE_COUNT = 2;
  * is still ahead) and the two after it. They follow `today`, so reminders continue for a user who files
  * without recording it in the app.
  */
-export function listReportCycles(nextReportDate: LocalDate, intervalDays: number, today: LocalDate): LocalDate[] {
+export function listReportCycles(
+  nextReportDate: LocalDate,
+  intervalDays: number,
+  today: LocalDate,
+): LocalDate[] {
   const currentCycleIndex = Math.max(0, Math.floor(countDaysBetween(nextReportDate, today) / intervalDays));
   return Array.from({ length: FOLLOWING_CYCLE_COUNT + 1 }, (_, index) =>
     addDays(nextReportDate, (currentCycleIndex + index) * intervalDays),

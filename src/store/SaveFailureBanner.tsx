@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+import { useTranslator } from '../i18n/translator';
+import { useObservable } from '../state/useObservable';
+import { Banner } from '../ui/Banner';
+import { useStore } from './hooks';
+
+export function SaveFailureBanner(): ReactElement | null {
+  const { t } = useTranslator();
+  const { persistence } = useStore();
+  if (useObservable(persistence.saveStatus) !== 'failed') return null;
+  return (
+    <Banner
+      tone="danger"
+      title={t('saving.failed')}
+      message={t('saving.failedMessage')}
+      actions={[{ label: t('common.tryAgain'), onPress: () => void persistence.flush() }]}
+      isAnnounced
+    />
+  );
+}
