@@ -1,0 +1,88 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useToday } from '../../adapters/useClock';
+import { CATEGORY_TONES } from '../../catalog/components/tones';
+import type { LocalDate } from '../../domain/localDate';
+import { useTranslator } from '../../i18n/translator';
+import { IconLine } from '../../ui/Pill';
+import { Row } from '../../ui/Row';
+import { Text } from '../../ui/Text';
+import { getContainerColor, type Tone, useTheme } from '../../ui/theme';
+import { radius, spacing } from '../../ui/tokens';
+import { joinLabels } from '../../ui/Touchable';
+import type { DateEntry } from './groupDates';
+import { useNextTriggers } from './useNextTriggers';
+
+function DateBadge({ date, tone }: { date: LocalDate; tone: Tone }): ReactElement {
+  const { colors } = useTheme();
+  const { formatShortMonth } = useTranslator();
+  return (
+    <View style={[styles.badge, { backgroundColor: colors[getContainerColor(tone)] }]}>
+      <Text variant="label" color={tone} isCentered>
+        {formatShortMonth(date)}
+      </Text>
+      <Text variant="heading" color={tone} isCentered style={styles.day}>
+        {String(Number(date.slice(8)))}
+      </Text>
+    </View>
+  );
+}
+
+export function DateRow({ entry, onDelete }: { entry: DateEntry; onDelete?: () => void }): ReactElement {
+  const { t, formatFullDate, formatRelativeDay, formatTime } = useTranslator();
+  const { isTextLarge } = useTheme();
+  const navigation = useNavigation();
+  const today = useToday();
+  const { trackedDate, occurrence, group } = entry;
+  const reminderCount = useNextTriggers(trackedDate).length;
+
+  function describeSchedule(): string {
+    if (trackedDate.repeat !== 'none') return t(`dates.repeats.${trackedDate.repeat}`);
+    return reminderCount === 0 ? t('dates.noReminder') : t('dates.reminderCount', { count: reminderCount });
+  }
+
+  const fullDate = formatFullDate(occurrence);
+  const isUpcoming = group === 'soon' || group === 'later';
+  const details = [
+    // Large text hides the badge.
+    isTextLarge && fullDate,
+    formatRelativeDay(occurrence, today),
+    trackedDate.time !== null && formatTime(trackedDate.time),
+    isUpcoming && describeSchedule(),
+  ];
+  const status = isUpcoming ? undefined : t(`dates.groups.${group}`);
+
+  return (
+    <Row
+      leading={<DateBadge date={occurrence} tone={CATEGORY_TONES[trackedDate.category]} />}
+      title={trackedDate.title}
+      subtitle={details.filter(Boolean).join(' · ')}
+      extraLabel={joinLabels(isTextLarge ? undefined : fullDate, status)}
+      onPress={() => navigation.navigate('DateEditor', { dateId: trackedDate.id })}
+      accessibilityActions={onDelete && [{ name: 'delete', label: t('common.delete') }]}
+      onAccessibilityAction={({ nativeEvent }) => nativeEvent.actionName === 'delete' && onDelete?.()}
+    >
+      {status !== undefined && (
+        <IconLine
+          icon={group === 'done' ? 'circle-check' : 'circle-alert'}
+          color={group === 'done' ? 'primary' : 'danger'}
+        >
+          {status}
+        </IconLine>
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    minWidth: 52,
+    minHeight: 52,
+    paddingHorizontal: spacing.xs,
+    justifyContent: 'center',
+    borderRadius: radius.control,
+  },
+  // The day is in Latin digits, which need none of Arabic's extra line height.
+  day: { lineHeight: 22 },
+});

@@ -1,0 +1,68 @@
+import { type ReactElement, useMemo } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useToday } from '../../adapters/useClock';
+import { useTranslator } from '../../i18n/translator';
+import type { ScreenProps } from '../../navigation/routes';
+import { useObservable } from '../../state/useObservable';
+import { useStore } from '../../store/hooks';
+import type { Worksheet } from '../../store/records';
+import { sortNewestFirst } from '../../store/worksheetQueries';
+import { Button } from '../../ui/Button';
+import { EmptyState } from '../../ui/EmptyState';
+import { GroupedList } from '../../ui/GroupedList';
+import { Row } from '../../ui/Row';
+import { ScreenFrame } from '../../ui/Screen';
+import { useAnswerProgress } from './useAnswerProgress';
+
+function WorksheetRow({ worksheet }: { worksheet: Worksheet }): ReactElement {
+  const { t, formatPeriod } = useTranslator();
+  const navigation = useNavigation();
+  const today = useToday();
+  const progress = t('worksheets.progress', useAnswerProgress(worksheet.id));
+  const isDone = worksheet.status === 'done';
+  return (
+    <Row
+      icon={isDone ? 'circle-check' : 'clipboard-list'}
+      tone={isDone ? 'other' : 'primary'}
+      title={formatPeriod(worksheet, today)}
+      subtitle={`${t(`worksheets.statuses.${worksheet.status}`)} · ${progress}`}
+      onPress={() => navigation.navigate('Worksheet', { id: worksheet.id })}
+    />
+  );
+}
+
+export function WorksheetsScreen({ navigation }: ScreenProps<'Worksheets'>): ReactElement {
+  const { t } = useTranslator();
+  const today = useToday();
+  const worksheets = useObservable(useStore().worksheets);
+
+  const groups = useMemo(() => {
+    const sortedWorksheets = sortNewestFirst(worksheets);
+    const isCurrent = (worksheet: Worksheet): boolean =>
+      worksheet.periodEnd >= today || (worksheet === sortedWorksheets[0] && worksheet.status === 'draft');
+    return [
+      { heading: t('worksheets.current'), items: sortedWorksheets.filter(isCurrent) },
+      { heading: t('worksheets.past'), items: sortedWorksheets.filter((worksheet) => !isCurrent(worksheet)) },
+    ];
+  }, [worksheets, today, t]);
+
+  return (
+    <ScreenFrame
+      footer={
+        <Button icon="plus" label={t('worksheets.new')} onPress={() => navigation.navigate('NewWorksheet')} />
+      }
+    >
+      <GroupedList
+        groups={groups}
+        renderItem={(worksheet) => <WorksheetRow worksheet={worksheet} />}
+        emptyContent={
+          <EmptyState
+            icon="clipboard-list"
+            title={t('worksheets.emptyTitle')}
+            message={t('worksheets.emptyMessage')}
+          />
+        }
+      />
+    </ScreenFrame>
+  );
+}
