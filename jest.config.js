@@ -12,7 +12,10 @@ const transformedPackages = [
   'lucide-react-native',
   '@shopify/flash-list',
 ];
-const transformIgnorePatterns = [`/node_modules/(?!(${transformedPackages.join('|')}))`, '/@react-native/babel-preset/'];
+const transformIgnorePatterns = [
+  `/node_modules/(?!(${transformedPackages.join('|')}))`,
+  '/@react-native/babel-preset/',
+];
 
 function createPlatformProject(platform) {
   const preset = require(`jest-expo/${platform}/jest-preset`);

@@ -13,6 +13,8 @@ export function useToday(): LocalDate {
 /** Returns the start of the current minute, and renders again each minute. */
 export function useNow(): Date {
   const { clock } = useAdapters();
-  const minute = useSyncExternalStore(clock.subscribe, () => Math.floor(clock.getNow().getTime() / MINUTE_MS));
+  const minute = useSyncExternalStore(clock.subscribe, () =>
+    Math.floor(clock.getNow().getTime() / MINUTE_MS),
+  );
   return useMemo(() => new Date(minute * MINUTE_MS), [minute]);
 }

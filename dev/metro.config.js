@@ -1,0 +1,11 @@
+const path = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+const phoneConfig = require('../metro.config');
+
+const config = getDefaultConfig(__dirname);
+
+// The app's source and node_modules are in the repository root.
+config.watchFolders = [path.resolve(__dirname, '..')];
+config.transformer.getTransformOptions = phoneConfig.transformer.getTransformOptions;
+
+module.exports = config;
