@@ -1,7 +1,7 @@
 // Draws the app's icons as SVG and renders them to assets/*.png. Run with `npx tsx scripts/generate-icons.ts`.
 import { chromium } from '@playwright/test';
-import { existsSync } from 'node:fs';
-import { delimiter, join } from 'node:path';
+import { join } from 'node:path';
+import { getChromiumLaunchOptions } from './chromium';
 
 interface Palette {
   background: string;
@@ -76,17 +76,8 @@ const ICONS: Icon[] = [
   { fileName: 'splash-dark.png', pixelSize: 1024, content: drawSplash(DARK) },
 ];
 
-function findChromium(): string {
-  const pathDirectories: string[] = (process.env.PATH ?? '').split(delimiter);
-  const executablePath =
-    process.env.CHROMIUM_PATH ??
-    pathDirectories.map((directory) => join(directory, 'chromium')).find(existsSync);
-  if (!executablePath) throw new Error('chromium is not on PATH and CHROMIUM_PATH is not set');
-  return executablePath;
-}
-
 async function generateIcons(): Promise<void> {
-  const browser = await chromium.launch({ executablePath: findChromium() });
+  const browser = await chromium.launch(getChromiumLaunchOptions());
   try {
     const page = await browser.newPage();
     for (const { fileName, pixelSize, content } of ICONS) {
