@@ -1,11 +1,3 @@
-const path = require('node:path');
-const { getDefaultConfig } = require('expo/metro-config');
-const phoneConfig = require('../metro.config');
+const { createWebMetroConfig } = require('./createWebMetroConfig');
 
-const config = getDefaultConfig(__dirname);
-
-// The app's source and node_modules are in the repository root.
-config.watchFolders = [path.resolve(__dirname, '..')];
-config.transformer.getTransformOptions = phoneConfig.transformer.getTransformOptions;
-
-module.exports = config;
+module.exports = createWebMetroConfig(__dirname);

@@ -7,7 +7,7 @@ const RESOURCE_DIRECTORY = 'android/app/src/main/res';
 /** Lists the permissions that some manifest declares and none removes, as the manifest merger would. */
 function listPermissions(manifests: string[]): string[] {
   const elements = listMatches(manifests.join(''), /(<uses-permission[^>]*>)/g);
-  const getNames = (element: string) => listMatches(element, /android:name="(.+?)"/g);
+  const getNames = (element: string): string[] => listMatches(element, /android:name="(.+?)"/g);
   const removedNames = elements
     .filter((element) => element.includes('tools:node="remove"'))
     .flatMap(getNames);
