@@ -90,6 +90,9 @@ const config: ExpoConfig = {
     './plugins/withoutDataExtraction.ts',
     ['./plugins/withAccentColor.ts', { light: COLORS.light.primary, dark: COLORS.dark.primary }],
     ['./modules/assisted-mode/withAssistedMode.ts', { isEnabled: isAssistedModeEnabled() }],
+    './plugins/withAdvanceTextWidth.ts',
+    // The iOS 27 SDK ends an app at launch unless it uses the scene life cycle.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-localization', { supportsRTL: true, supportedLocales: { ios: Object.keys(SYSTEM_TEXTS) } }],
     ['expo-local-authentication', { faceIDPermission: SYSTEM_TEXTS.en.faceId }],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: COLORS.light.primary }],

@@ -4,11 +4,13 @@ import { loadCatalog } from './catalog/loadCatalog';
 import type { Catalog } from './catalog/schema';
 import { findSupportedLanguage, type Language } from './domain/language';
 import { type AppLock, createAppLock } from './features/app-lock/createAppLock';
+import { ignoreWhileLocked } from './features/app-lock/ignoreWhileLocked';
 import { type AssistedMode, createAssistedMode } from './features/assisted-mode/createAssistedMode';
 import { createTranslator, type Translator } from './i18n/translator';
 import { createLinkOpener, type LinkOpener } from './links/linkOpener';
 import type { NavigationSources } from './navigation/observeNavigationRequests';
 import { createReminderService, type ReminderService } from './reminders/createReminderService';
+import { reloadOnTimeZoneChange } from './reminders/reloadOnTimeZoneChange';
 import { createObservable, type Observable } from './state/observable';
 import { type AppStore, createAppStore } from './store/createAppStore';
 import { createSnackbarController, type SnackbarController } from './ui/snackbarController';
@@ -49,7 +51,7 @@ export function createAppServices(
   const tappedNotificationId = createObservable<string | null>(null);
 
   const services: AppServices = {
-    adapters,
+    adapters: { ...adapters, dialogs: ignoreWhileLocked(adapters.dialogs, appLock) },
     store,
     translator,
     catalogProvider,
@@ -62,6 +64,7 @@ export function createAppServices(
     navigationSources: { store, appLock, lifecycle, tappedNotificationId },
   };
 
+  reloadOnTimeZoneChange(store.persistence, adapters);
   notifications.subscribeToTaps(tappedNotificationId.set);
   void store.notes.tryLoadKey();
   void store.persistence.load();

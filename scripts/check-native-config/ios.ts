@@ -23,6 +23,10 @@ export function checkIos(project: Project): void {
       assert.match(xcodeProject, /TARGETED_DEVICE_FAMILY = "1,2";/);
     });
 
+    test('uses the scene life cycle', () => {
+      assert.match(infoPlist, /UIApplicationSceneManifest/);
+    });
+
     test('has no push entitlement', () => {
       assert.doesNotMatch(project.readFile(`${APP_DIRECTORY}/BenefitsGuide.entitlements`), /aps-environment/);
     });

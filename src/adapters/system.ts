@@ -11,12 +11,18 @@ export type LifecycleState = 'active' | 'inactive' | 'background';
 export interface Lifecycle {
   getState: () => LifecycleState;
   subscribe: (listener: (state: LifecycleState) => void) => Unsubscribe;
+  /** Until unsubscribed, Android's back button leaves the app and does not navigate. */
+  exitOnBackPress: () => Unsubscribe;
+  /** Starts the JavaScript runtime again. */
+  reloadApp: () => Promise<void>;
 }
 
 export interface Device {
   platform: 'android' | 'ios';
   /** Returns ISO 639 codes, most preferred first. */
   getLanguageCodes: () => string[];
+  /** Returns the system's current IANA zone, which `Date` may not have picked up. */
+  getTimeZone: () => string | null;
 }
 
 export interface Connectivity {

@@ -2,6 +2,7 @@ import { Platform } from 'react-native';
 import { device } from './device';
 
 jest.mock('expo-localization', () => ({
+  getCalendars: () => [{ timeZone: 'America/Toronto' }],
   getLocales: () => [{ languageCode: 'ar' }, { languageCode: null }, { languageCode: 'fr' }],
 }));
 
@@ -11,4 +12,8 @@ test('reports the platform', () => {
 
 test('lists the known language codes in order of preference', () => {
   expect(device.getLanguageCodes()).toEqual(['ar', 'fr']);
+});
+
+test('reports the time zone of the system calendar', () => {
+  expect(device.getTimeZone()).toBe('America/Toronto');
 });

@@ -1,5 +1,8 @@
-import { AppState } from 'react-native';
+import { reloadAppAsync } from 'expo';
+import { AppState, BackHandler } from 'react-native';
 import { lifecycle } from './lifecycle';
+
+jest.mock('expo', () => ({ reloadAppAsync: jest.fn() }));
 
 const addEventListener = jest.mocked(AppState.addEventListener);
 
@@ -29,4 +32,20 @@ test('removes the subscription on unsubscribe', () => {
   lifecycle.subscribe(jest.fn())();
 
   expect(addEventListener.mock.results[0].value.remove).toHaveBeenCalled();
+});
+
+test('leaves the app on a back press, and keeps the press from the navigator', () => {
+  const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
+  const exitApp = jest.spyOn(BackHandler, 'exitApp').mockImplementation();
+  lifecycle.exitOnBackPress();
+
+  const isHandled = addBackListener.mock.calls[0][1]();
+
+  expect({ isHandled, exitCount: exitApp.mock.calls.length }).toEqual({ isHandled: true, exitCount: 1 });
+});
+
+test('reloads the app through Expo', async () => {
+  await lifecycle.reloadApp();
+
+  expect(reloadAppAsync).toHaveBeenCalledTimes(1);
 });

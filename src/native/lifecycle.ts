@@ -1,4 +1,5 @@
-import { AppState, type AppStateStatus } from 'react-native';
+import { reloadAppAsync } from 'expo';
+import { AppState, type AppStateStatus, BackHandler } from 'react-native';
 import type { Lifecycle, LifecycleState } from '../adapters/system';
 
 function toLifecycleState(status: AppStateStatus): LifecycleState {
@@ -12,4 +13,13 @@ export const lifecycle: Lifecycle = {
     const subscription = AppState.addEventListener('change', (status) => listener(toLifecycleState(status)));
     return () => subscription.remove();
   },
+  exitOnBackPress() {
+    // The listener that was added last is called first, and true stops the navigator's from running.
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      BackHandler.exitApp();
+      return true;
+    });
+    return () => subscription.remove();
+  },
+  reloadApp: () => reloadAppAsync(),
 };

@@ -7,12 +7,25 @@ const ANDROID_CORNER_RADIUS = 24;
 const GRABBER_COLOR = '#7C8884';
 
 /** `sheetGrabberVisible` is iOS only, so Android gets a grabber over the content's top padding. */
-function Frame({ children }: PropsWithChildren): ReactElement {
+function AndroidFrame({ children }: PropsWithChildren): ReactElement {
   return (
     <>
       {children}
-      {Platform.OS === 'android' && <View testID="sheet-grabber" style={styles.grabber} />}
+      <View testID="sheet-grabber" style={styles.grabber} />
     </>
+  );
+}
+
+/**
+ * react-native-screens resizes a scroll view that it finds by following first children, and keeps doing so
+ * after that view is recycled for another screen. The empty first child ends its search.
+ */
+function IosFrame({ children }: PropsWithChildren): ReactElement {
+  return (
+    <View collapsable={false}>
+      <View collapsable={false} />
+      {children}
+    </View>
   );
 }
 
@@ -25,7 +38,7 @@ export const sheet: Sheet = {
     // iOS matches the display's corners by default; Android's default is square.
     sheetCornerRadius: Platform.OS === 'android' ? ANDROID_CORNER_RADIUS : undefined,
   },
-  Frame,
+  Frame: Platform.OS === 'ios' ? IosFrame : AndroidFrame,
 };
 
 const styles = StyleSheet.create({

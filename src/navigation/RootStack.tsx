@@ -92,23 +92,13 @@ export function RootStack(): ReactElement {
             options={{ headerShown: false, title: t('app.name') }}
           />
           <Stack.Screen name="Dates" getComponent={() => DatesScreen} options={{ title: t('dates.title') }} />
-          <Stack.Screen
-            name="DateEditor"
-            getComponent={() => DateEditorScreen}
-            getId={({ params }) => JSON.stringify(params)}
-            options={untitled}
-          />
+          <Stack.Screen name="DateEditor" getComponent={() => DateEditorScreen} options={untitled} />
           <Stack.Screen
             name="ReportHub"
             getComponent={() => ReportHubScreen}
             options={{ title: t('reports.hubTitle') }}
           />
-          <Stack.Screen
-            name="ReportDate"
-            getComponent={() => ReportDateScreen}
-            getId={({ params }) => params.detectedDate ?? 'manual'}
-            options={untitled}
-          />
+          <Stack.Screen name="ReportDate" getComponent={() => ReportDateScreen} options={untitled} />
           <Stack.Screen
             name="ReportReminders"
             getComponent={() => ReportRemindersScreen}

@@ -1,4 +1,4 @@
-import type { NavigationContainerRef } from '@react-navigation/native';
+import { type NavigationContainerRef, StackActions } from '@react-navigation/native';
 import type { Lifecycle } from '../adapters/system';
 import type { AppLock } from '../features/app-lock/createAppLock';
 import { getNotificationTarget } from '../reminders/reminderIds';
@@ -32,13 +32,19 @@ export function observeNavigationRequests(
     if (SHEET_ROUTES.includes(navigation.getCurrentRoute()?.name)) navigation.goBack();
   }
 
+  /** Pushes, because `navigate` would reuse an open editor and leave another date's form in it. */
+  function openDate(dateId: string): void {
+    const currentRoute = navigation.getCurrentRoute();
+    if (currentRoute?.name === 'DateEditor' && currentRoute.params.dateId === dateId) return;
+    navigation.dispatch(StackActions.push('DateEditor', { dateId }));
+  }
+
   function openTappedNotification(id: string): void {
     const target = getNotificationTarget(id);
     if (target.kind === 'home') return;
     closeSheet();
     if (target.kind === 'report') navigation.navigate('ReportHub');
-    else if (store.trackedDates.find(target.dateId))
-      navigation.navigate('DateEditor', { dateId: target.dateId });
+    else if (store.trackedDates.find(target.dateId)) openDate(target.dateId);
     else navigation.navigate('Dates');
   }
 

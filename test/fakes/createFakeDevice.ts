@@ -42,8 +42,12 @@ export function createFakeDevice(state: DeviceState): FakeDevice {
     state,
     recorder,
     clock: createFakeClock(state),
-    lifecycle: createFakeLifecycle(),
-    device: { platform: state.platform, getLanguageCodes: () => state.languageCodes },
+    lifecycle: createFakeLifecycle(recorder),
+    device: {
+      platform: state.platform,
+      getLanguageCodes: () => state.languageCodes,
+      getTimeZone: () => state.timeZone,
+    },
     connectivity: createFakeConnectivity(state, recorder),
     linking: {
       openUrl: wrapCall('linking.openUrl', () => undefined),

@@ -11,6 +11,7 @@ import { type Language, LANGUAGES } from '../../src/domain/language';
 export interface DeviceState {
   platform: 'android' | 'ios';
   languageCodes: string[];
+  timeZone: string;
   /** Milliseconds since the epoch, or null to follow the real clock. */
   now: number | null;
   isConnected: boolean | null;
@@ -42,6 +43,7 @@ export function createDeviceState(overrides: Partial<DeviceState> = {}): DeviceS
   return {
     platform: 'android',
     languageCodes: ['en'],
+    timeZone: 'America/Toronto',
     now: new Date('2027-01-11T08:00').getTime(),
     isConnected: true,
     storedDocument: null,

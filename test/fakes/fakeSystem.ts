@@ -24,12 +24,17 @@ export interface FakeLifecycle extends Lifecycle {
   setState: (state: LifecycleState) => void;
 }
 
-export function createFakeLifecycle(): FakeLifecycle {
+export function createFakeLifecycle({ calls, wrapCall }: CallRecorder): FakeLifecycle {
   const changes = createEmitter<LifecycleState>();
   let currentState: LifecycleState = 'active';
   return {
     getState: () => currentState,
     subscribe: changes.subscribe,
+    exitOnBackPress() {
+      calls.push({ name: 'lifecycle.exitOnBackPress', args: [] });
+      return () => undefined;
+    },
+    reloadApp: wrapCall('lifecycle.reloadApp', () => undefined),
     setState(state) {
       currentState = state;
       changes.emit(state);

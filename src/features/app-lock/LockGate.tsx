@@ -1,5 +1,6 @@
 import { type PropsWithChildren, type ReactElement, useEffect, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import { useAdapters } from '../../adapters/adapters';
 import { useTranslator } from '../../i18n/translator';
 import { useObservable } from '../../state/useObservable';
 import { Button } from '../../ui/Button';
@@ -11,7 +12,10 @@ import { useAppLock } from './createAppLock';
 function LockScreen({ isCancelled }: { isCancelled: boolean }): ReactElement {
   const { t } = useTranslator();
   const { unlock } = useAppLock();
+  const { lifecycle } = useAdapters();
   useEffect(() => Keyboard.dismiss(), []);
+  useEffect(() => lifecycle.exitOnBackPress(), [lifecycle]);
+
   return (
     // A snackbar can quote a title, so the lock screen shows no notices.
     <ScreenNoticesContext value={null}>

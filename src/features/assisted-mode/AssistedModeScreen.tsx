@@ -3,6 +3,7 @@ import { type ReactElement, useContext } from 'react';
 import { useAdapters } from '../../adapters/adapters';
 import { OpenReportingPageButton } from '../../catalog/components/OpenReportingPageButton';
 import { useTranslator } from '../../i18n/translator';
+import { useReminders } from '../../reminders/hooks';
 import { useObservable } from '../../state/useObservable';
 import { useSetting } from '../../store/hooks';
 import { Banner } from '../../ui/Banner';
@@ -46,13 +47,18 @@ function EnterDateButton({ variant }: { variant: 'filled' | 'tonal' }): ReactEle
 
 function AvailableModeScreen({ assistedMode }: { assistedMode: AssistedMode }): ReactElement {
   const { t } = useTranslator();
+  const reminders = useReminders();
   const snackbar = useSnackbar();
   const status = useSetting('assistedStatus');
   const isDeclined = useSetting('assistedConsent') === 'declined';
   const isBrowserSupported = useObservable(assistedMode.isBrowserSupported);
   const isConsentNeeded = status === 'off' || status === 'revoked';
-  const acceptConsent = (): void =>
-    void assistedMode.acceptConsent().catch(() => snackbar.show(t('assisted.settingsFailed')));
+
+  async function acceptConsent(): Promise<void> {
+    // A detected date is announced by a notification while the user is in the browser.
+    await reminders.requestPermission();
+    await assistedMode.acceptConsent().catch(() => snackbar.show(t('assisted.settingsFailed')));
+  }
 
   function turnOff(): void {
     assistedMode.turnOff();
@@ -63,7 +69,7 @@ function AvailableModeScreen({ assistedMode }: { assistedMode: AssistedMode }): 
   const acceptButton = (
     <Button
       label={t(isConsentNeeded ? 'assisted.accept' : 'assisted.openSettings')}
-      onPress={acceptConsent}
+      onPress={() => void acceptConsent()}
     />
   );
   const declineButton = (

@@ -42,7 +42,7 @@ export function DetectedDateSheet({ navigation, route }: ScreenProps<'DetectedDa
 
   function editDate(): void {
     closeSheet();
-    navigation.navigate('ReportDate', { detectedDate: date });
+    navigation.push('ReportDate', { detectedDate: date });
   }
 
   function discardDate(): void {
