@@ -53,6 +53,11 @@ body {
   justify-content: center;
 }
 
+/* The native header keeps its end controls clear of the edge. */
+.phone [data-testid='header-controls'] {
+  margin-inline-end: 8px;
+}
+
 .scrim {
   position: absolute;
   inset: 0;

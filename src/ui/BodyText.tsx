@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Stack } from './layout';
+import { ReadingGroup } from './ReadingGroup';
 import { Text } from './Text';
 import { spacing } from './tokens';
 
@@ -26,12 +27,12 @@ export function BodyText({ body }: { body: string }): ReactElement {
         marker === null ? (
           <Text key={index}>{text}</Text>
         ) : (
-          <View key={index} accessible style={styles.listItem}>
+          <ReadingGroup key={index} style={styles.listItem}>
             <Text variant="bodyStrong" color="primary" style={styles.marker}>
               {marker}
             </Text>
             <Text style={styles.itemText}>{text}</Text>
-          </View>
+          </ReadingGroup>
         ),
       )}
     </Stack>

@@ -104,7 +104,7 @@ export function GroupedList<Item extends { id: string }>({
 
 const styles = StyleSheet.create({
   content: { paddingBottom: spacing.sm },
-  header: { gap: spacing.sm, paddingBottom: spacing.sm },
+  header: { gap: spacing.sm, paddingVertical: spacing.xs },
   heading: { paddingVertical: spacing.sm },
   item: { overflow: 'hidden' },
   firstItem: { borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ReadingGroup } from './ReadingGroup';
 import { Text } from './Text';
 import { useTheme } from './theme';
 import { radius, spacing } from './tokens';
@@ -13,8 +14,7 @@ interface ProgressBarProps {
 export function ProgressBar({ label, completedCount, totalCount }: ProgressBarProps): ReactElement {
   const { colors } = useTheme();
   return (
-    <View
-      accessible
+    <ReadingGroup
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}
@@ -33,7 +33,7 @@ export function ProgressBar({ label, completedCount, totalCount }: ProgressBarPr
           ]}
         />
       </View>
-    </View>
+    </ReadingGroup>
   );
 }
 

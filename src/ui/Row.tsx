@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, IconBadge } from './Icon';
 import type { IconName } from './icons';
+import { ReadingGroup } from './ReadingGroup';
 import { Text } from './Text';
 import { type Tone, useTheme } from './theme';
 import { type ColorName, radius, spacing } from './tokens';
@@ -56,10 +57,10 @@ function RowContent({ title, subtitle, leading, children, ...iconProps }: RowCon
 /** A row that is read, not pressed. */
 export function InfoRow({ trailing, ...content }: RowContentProps & { trailing?: ReactNode }): ReactElement {
   return (
-    <View accessible style={styles.row}>
+    <ReadingGroup style={styles.row}>
       <RowContent {...content} />
       {trailing}
-    </View>
+    </ReadingGroup>
   );
 }
 

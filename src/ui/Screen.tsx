@@ -72,7 +72,7 @@ export function ScreenFrame({
         styles.fill,
         {
           backgroundColor: colors.background,
-          paddingTop: isHeaderless ? insets.top : 0,
+          paddingTop: isHeaderless ? Math.max(insets.top, spacing.md) : 0,
           paddingHorizontal: sideInset,
         },
       ]}

@@ -6,7 +6,11 @@ import { StyleSheet, View } from 'react-native';
 export function ScreenHeader({ title, children }: { title?: string; children?: ReactNode }): null {
   const navigation = useNavigation();
   useLayoutEffect(() => {
-    const renderControls = (): ReactNode => <View style={styles.controls}>{children}</View>;
+    const renderControls = (): ReactNode => (
+      <View testID="header-controls" style={styles.controls}>
+        {children}
+      </View>
+    );
     navigation.setOptions({
       ...(title !== undefined && { title }),
       headerRight: children ? renderControls : undefined,

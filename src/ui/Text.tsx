@@ -38,12 +38,13 @@ export function Text({
   ...props
 }: TextProps): ReactElement {
   const { colors } = useTheme();
-  const { direction } = useTranslator();
+  const { language, direction } = useTranslator();
   const { layout } = useAdapters();
   const textAlign = isCentered ? 'center' : layout.startTextAlign;
 
   return (
     <NativeText
+      accessibilityLanguage={language}
       role={isHeading ? 'heading' : undefined}
       style={[useTextStyle(variant), { color: colors[color], textAlign, flexShrink: 1 }, style]}
       {...props}

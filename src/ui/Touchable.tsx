@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { useTranslator } from '../i18n/translator';
 import { MIN_TOUCH_TARGET } from './tokens';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'aria-label'> {
@@ -10,10 +11,12 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'aria-lab
 
 /** The base of every control: a role, a name, a minimum size and press feedback. */
 export function Touchable({ label, role = 'button', style, ...props }: TouchableProps): ReactElement {
+  const { language } = useTranslator();
   return (
     <Pressable
       role={role}
       aria-label={label}
+      accessibilityLanguage={language}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
       {...props}
     />

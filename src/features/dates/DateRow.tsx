@@ -49,7 +49,7 @@ export function DateRow({ entry, onDelete }: { entry: DateEntry; onDelete?: () =
     isTextLarge && fullDate,
     formatRelativeDay(occurrence, today),
     trackedDate.time !== null && formatTime(trackedDate.time),
-    isUpcoming && describeSchedule(),
+    isUpcoming && (trackedDate.time === null || reminderCount === 0) && describeSchedule(),
   ];
   const status = isUpcoming ? undefined : t(`dates.groups.${group}`);
 

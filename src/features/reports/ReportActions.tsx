@@ -17,6 +17,7 @@ import { Button } from '../../ui/Button';
 import { Stack, Wrap } from '../../ui/layout';
 import { useSnackbar } from '../../ui/snackbarController';
 import { Text } from '../../ui/Text';
+import { spacing } from '../../ui/tokens';
 
 const DOUBLE_TAP_MS = 700;
 
@@ -108,4 +109,4 @@ export function ReportActions({ reportDate, timing, isConfirmed }: ReportActions
   );
 }
 
-const styles = StyleSheet.create({ actions: { justifyContent: 'space-between' } });
+const styles = StyleSheet.create({ actions: { justifyContent: 'space-between', marginBottom: -spacing.md } });

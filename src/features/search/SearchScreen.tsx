@@ -3,12 +3,14 @@ import { ChecklistRow, GuideRow, ServiceRow, TemplateRow, TermRow } from '../../
 import { NoResults } from '../../catalog/components/NoResults';
 import { ResultCount } from '../../catalog/components/ResultCount';
 import { useSearchResults } from '../../catalog/hooks';
-import type { SearchResult } from '../../catalog/search';
+import type { SearchKind, SearchResult } from '../../catalog/search';
 import { useTranslator } from '../../i18n/translator';
 import { Chip, ChipGroup } from '../../ui/Chip';
 import { SearchField } from '../../ui/fields/SearchField';
 import { GroupedList } from '../../ui/GroupedList';
+import { Icon } from '../../ui/Icon';
 import { Section } from '../../ui/layout';
+import { Row } from '../../ui/Row';
 import { ScreenFrame } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 
@@ -21,9 +23,16 @@ const ROWS = {
 };
 const EXAMPLE_KEYS = ['job', 'permit', 'baby', 'healthCard', 'letter', 'moving'] as const;
 
-function renderResult({ kind, id }: SearchResult): ReactElement {
-  const ResultRow = ROWS[kind];
-  return <ResultRow id={id} />;
+/** Each group starts this short, so that the best result of every kind is near the top. */
+const COLLAPSED_RESULT_COUNT = 3;
+
+type ListItem = SearchResult | { kind: 'more'; id: SearchKind; hiddenCount: number };
+
+function listGroupItems(results: SearchResult[], kind: SearchKind, isExpanded: boolean): ListItem[] {
+  const matches = results.filter((result) => result.kind === kind);
+  const hiddenCount = matches.length - COLLAPSED_RESULT_COUNT;
+  if (isExpanded || hiddenCount <= 1) return matches;
+  return [...matches.slice(0, COLLAPSED_RESULT_COUNT), { kind: 'more', id: kind, hiddenCount }];
 }
 
 function SearchExamples({ onSelect }: { onSelect: (query: string) => void }): ReactElement {
@@ -50,27 +59,47 @@ export function SearchScreen(): ReactElement {
   const { t } = useTranslator();
   const [query, setQuery] = useState('');
   const results = useSearchResults(query);
+  const [expandedKinds, setExpandedKinds] = useState<SearchKind[]>([]);
 
-  // Groups follow the rank of their best result, so the best answers stay near the top.
   const groups = useMemo(() => {
-    const kinds = [...new Set(results?.map(({ kind }) => kind))];
-    return kinds.map((kind) => ({
+    const kindsByRank = [...new Set(results?.map(({ kind }) => kind))];
+    return kindsByRank.map((kind) => ({
       heading: t(`search.kinds.${kind}`),
-      items: results?.filter((result) => result.kind === kind) ?? [],
+      items: listGroupItems(results ?? [], kind, expandedKinds.includes(kind)),
     }));
-  }, [results, t]);
+  }, [results, expandedKinds, t]);
+
+  function changeQuery(text: string): void {
+    setQuery(text);
+    if (expandedKinds.length > 0) setExpandedKinds([]);
+  }
+
+  function renderItem(item: ListItem): ReactElement {
+    if (item.kind === 'more') {
+      return (
+        <Row
+          title={t('search.showMore', { hiddenCount: item.hiddenCount })}
+          titleColor="primary"
+          trailing={<Icon name="chevron-down" color="primary" />}
+          onPress={() => setExpandedKinds([...expandedKinds, item.id])}
+        />
+      );
+    }
+    const ResultRow = ROWS[item.kind];
+    return <ResultRow id={item.id} />;
+  }
 
   return (
     <ScreenFrame>
-      <SearchField label={t('search.everything')} value={query} onChangeText={setQuery} autoFocus />
+      <SearchField label={t('search.everything')} value={query} onChangeText={changeQuery} autoFocus />
       <GroupedList
         groups={groups}
         scrollResetKey={query}
         header={results && <ResultCount count={results.length} />}
-        renderItem={renderResult}
+        renderItem={renderItem}
         emptyContent={
           results ? (
-            <NoResults clearLabel={t('search.clearAndRetry')} onClear={() => setQuery('')} />
+            <NoResults clearLabel={t('search.clearAndRetry')} onClear={() => changeQuery('')} />
           ) : (
             <SearchExamples onSelect={setQuery} />
           )

@@ -16,9 +16,13 @@ interface AnswerChoiceProps {
 
 export function AnswerChoice({ label, value, onChange }: AnswerChoiceProps): ReactElement {
   const { t } = useTranslator();
-  const { colors } = useTheme();
+  const { colors, isSingleColumn } = useTheme();
   return (
-    <View role="radiogroup" aria-label={label} style={styles.choice}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.choice, isSingleColumn && styles.wrappingChoice]}
+    >
       {ANSWERS.map((answer) => {
         const isChecked = answer === value;
         return (
@@ -28,10 +32,14 @@ export function AnswerChoice({ label, value, onChange }: AnswerChoiceProps): Rea
             label={t(`worksheets.answers.${answer}`)}
             aria-checked={isChecked}
             onPress={() => onChange(answer)}
-            style={[styles.option, { backgroundColor: isChecked ? colors.primary : colors.surfaceMuted }]}
+            style={[
+              styles.option,
+              isSingleColumn ? styles.wrappingOption : styles.equalOption,
+              { backgroundColor: isChecked ? colors.primary : colors.surfaceMuted },
+            ]}
           >
-            {isChecked && <Icon name="check" color="onPrimary" size={18} />}
-            <Text variant="bodyStrong" color={isChecked ? 'onPrimary' : 'text'} isCentered>
+            {isChecked && <Icon name="check" color="onPrimary" size={16} />}
+            <Text variant="secondaryStrong" color={isChecked ? 'onPrimary' : 'text'} isCentered>
               {t(`worksheets.answers.${answer}`)}
             </Text>
           </Touchable>
@@ -42,16 +50,17 @@ export function AnswerChoice({ label, value, onChange }: AnswerChoiceProps): Rea
 }
 
 const styles = StyleSheet.create({
-  choice: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  choice: { flexDirection: 'row', gap: spacing.sm },
+  wrappingChoice: { flexWrap: 'wrap' },
+  equalOption: { flexBasis: 0 },
+  wrappingOption: { minWidth: 72, maxWidth: '100%' },
   option: {
     flexGrow: 1,
-    minWidth: 84,
-    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
-    padding: spacing.sm,
+    padding: spacing.xs,
     borderRadius: radius.control,
   },
 });

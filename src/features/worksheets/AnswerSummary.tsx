@@ -11,6 +11,7 @@ import type { Worksheet } from '../../store/records';
 import { type AnswerTextField, getAnswerId } from '../../store/worksheetActions';
 import { Wrap } from '../../ui/layout';
 import { Pill, type PillProps } from '../../ui/Pill';
+import { ReadingGroup } from '../../ui/ReadingGroup';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
 import { spacing } from '../../ui/tokens';
@@ -51,7 +52,7 @@ export function AnswerSummary({
   const note = readText('noteCipher');
 
   return (
-    <View accessible style={[styles.summary, isHighlighted && { backgroundColor: colors.surfaceMuted }]}>
+    <ReadingGroup style={[styles.summary, isHighlighted && { backgroundColor: colors.surfaceMuted }]}>
       <Wrap style={styles.headline}>
         <Text
           variant="secondaryStrong"
@@ -84,7 +85,7 @@ export function AnswerSummary({
           {note}
         </Text>
       )}
-    </View>
+    </ReadingGroup>
   );
 }
 

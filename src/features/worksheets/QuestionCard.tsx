@@ -9,29 +9,24 @@ import { useTranslator } from '../../i18n/translator';
 import { useRecord, useStore } from '../../store/hooks';
 import type { Answer, Worksheet } from '../../store/records';
 import { getAnswerId, setAnswer } from '../../store/worksheetActions';
+import { Banner } from '../../ui/Banner';
 import { InlineButton } from '../../ui/Button';
 import { Card, Stack, Wrap } from '../../ui/layout';
 import { Pill } from '../../ui/Pill';
 import { RevealedView } from '../../ui/RevealingScrollView';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
-import { spacing } from '../../ui/tokens';
+import { MIN_TOUCH_TARGET, spacing } from '../../ui/tokens';
 import { joinLabels } from '../../ui/Touchable';
 import { AnswerChoice } from './AnswerChoice';
 import { AnswerTextInput } from './AnswerTextInput';
 import { WorkDetailFields } from './WorkDetailFields';
 
-function QuestionText({ question, isHighlighted }: Omit<QuestionCardProps, 'worksheet'>): ReactElement {
-  const { t, language, direction } = useTranslator();
+function QuestionText({ question }: { question: ReportQuestion }): ReactElement {
+  const { language, direction } = useTranslator();
   const officialLanguage = getOfficialLanguage(language);
   return (
     <Stack gap="xs">
-      <Wrap style={styles.spread}>
-        <Text variant="label" color="textMuted">
-          {t('worksheets.question', { order: question.order })}
-        </Text>
-        {isHighlighted && <Pill tone="primary" icon="scan-text" label={t('worksheets.highlighted')} />}
-      </Wrap>
       <Text variant="bodyStrong" isHeading>
         {question.text[language]}
       </Text>
@@ -65,6 +60,7 @@ export const QuestionCard = memo(function QuestionCard({
   const [hadNote] = useState(Boolean(record?.noteCipher));
   const [isNoteRequested, setIsNoteRequested] = useState(false);
   const isNoteShown = hadNote || isNoteRequested;
+  const questionLabel = t('worksheets.question', { order: question.order });
   const hasFollowUp = record?.answer === question.followUpAnswer;
 
   function handleAnswer(answer: Answer): void {
@@ -75,16 +71,30 @@ export const QuestionCard = memo(function QuestionCard({
   return (
     <RevealedView isRevealed={isHighlighted}>
       <Card style={[styles.card, { borderColor: isHighlighted ? colors.primary : colors.surface }]}>
-        <QuestionText question={question} isHighlighted={isHighlighted} />
+        <Wrap style={styles.header}>
+          <Text variant="label" color="textMuted">
+            {questionLabel}
+          </Text>
+          {!isNoteShown && <InlineButton label={t('notes.add')} onPress={() => setIsNoteRequested(true)} />}
+        </Wrap>
+        {isHighlighted && (
+          <Wrap>
+            <Pill tone="primary" icon="scan-text" label={t('worksheets.highlighted')} />
+          </Wrap>
+        )}
+        <QuestionText question={question} />
         <AnswerChoice
           label={question.text[language]}
           value={record?.answer ?? null}
           onChange={handleAnswer}
         />
         {hasFollowUp && question.haveReady && (
-          <Text variant="secondary" color="textMuted">
-            {t('worksheets.haveReady', { items: question.haveReady[language] })}
-          </Text>
+          <Banner
+            tone="primary"
+            icon="clipboard-list"
+            title={t('worksheets.haveReady')}
+            message={question.haveReady[language]}
+          />
         )}
         {hasFollowUp && question.collectsWorkDetails && (
           <WorkDetailFields answerKey={answerKey} record={record} period={worksheet} />
@@ -95,13 +105,12 @@ export const QuestionCard = memo(function QuestionCard({
             field="noteCipher"
             cipher={record?.noteCipher ?? ''}
             label={t('notes.label')}
-            fullLabel={joinLabels(t('notes.label'), t('worksheets.question', { order: question.order }))}
+            fullLabel={joinLabels(t('notes.label'), questionLabel)}
             autoFocus={isNoteRequested}
             multiline
           />
         )}
-        <Wrap style={[styles.spread, styles.footer]}>
-          {!isNoteShown && <InlineButton label={t('notes.add')} onPress={() => setIsNoteRequested(true)} />}
+        <Wrap style={styles.footer}>
           <InlineButton
             label={t(`worksheets.source.${question.textType}`, { siteName })}
             variant="caption"
@@ -116,7 +125,13 @@ export const QuestionCard = memo(function QuestionCard({
 });
 
 const styles = StyleSheet.create({
-  card: { borderWidth: 2, padding: 14, paddingBottom: 0 },
-  spread: { justifyContent: 'space-between' },
-  footer: { marginTop: -spacing.sm },
+  card: { borderWidth: 2, paddingHorizontal: 14, paddingTop: 0, paddingBottom: 0 },
+  // The buttons' touch targets supply the spacing around these two rows.
+  header: {
+    justifyContent: 'space-between',
+    alignContent: 'center',
+    minHeight: MIN_TOUCH_TARGET,
+    marginBottom: -spacing.md,
+  },
+  footer: { marginTop: -spacing.md },
 });

@@ -135,6 +135,7 @@ export const es: Messages = {
     resultCount_one: '{{count}} resultado',
     resultCount_many: '{{count}} de resultados',
     resultCount_other: '{{count}} resultados',
+    showMore: 'Ver más ({{hiddenCount}})',
     noResultsTitle: 'Sin resultados',
     noResultsMessage: 'Pruebe con otras palabras o con la palabra en francés de su carta.',
   },
@@ -144,6 +145,15 @@ export const es: Messages = {
   },
   guides: {
     title: 'Guías',
+    filter: 'Filtrar por tema',
+    filters: {
+      all: 'Todas',
+      family: 'Familia',
+      immigration: 'Inmigración',
+      employmentInsurance: 'Seguro de empleo',
+      everyday: 'Vida diaria',
+      laws: 'Leyes',
+    },
     topics: {
       family: 'Prestaciones familiares',
       immigration: 'Inmigración',
@@ -361,7 +371,7 @@ export const es: Messages = {
     openPage: 'Abrir página oficial de reportes',
     markSent: 'Ya envié mi reporte',
     markedSent: 'Reporte marcado como enviado',
-    confirmDate: 'Confirmar fecha',
+    confirmDate: 'Confirmar',
     dateConfirmed: 'Fecha del reporte confirmada',
     editDate: 'Editar fecha',
     checkDate: '¿Es esta la fecha que le dio el sitio oficial? Confírmela o edítela.',
@@ -414,7 +424,7 @@ export const es: Messages = {
     question: 'Pregunta {{order}}',
     highlighted: 'Ahora en el sitio oficial',
     answers: { yes: 'Sí', no: 'No', unsure: 'No sé', none: 'Sin respuesta' },
-    haveReady: 'Tenga a mano: {{items}}',
+    haveReady: 'Tenga a mano',
     source: {
       summary: 'Fuente: {{siteName}} · nuestro resumen',
       quotation: 'Fuente: {{siteName}} · cita textual',
@@ -426,7 +436,8 @@ export const es: Messages = {
     detail: '{{label}}: {{value}}',
     review: 'Revisar mis respuestas',
     reviewTitle: 'Mis respuestas',
-    reviewHint: 'El sitio oficial puede hacer otras preguntas, y la sesión se cierra después de 10 minutos.',
+    reviewHint:
+      'El sitio oficial puede hacer otras preguntas. Cierra la sesión después de 10 minutos en una misma página.',
     markFinished: 'Hoja terminada',
     markFinishedHint: 'Esto no envía su reporte.',
     deleteTitle: '¿Eliminar esta hoja?',

@@ -8,13 +8,14 @@ import { MIN_TOUCH_TARGET, spacing } from '../tokens';
 /** The themed text input, without a box or a label. */
 export function Input({ style, ...props }: TextInputProps & { ref?: Ref<TextInput> }): ReactElement {
   const { colors } = useTheme();
-  const { direction } = useTranslator();
+  const { language, direction } = useTranslator();
   const { fontFamily, fontSize } = useTextStyle('body');
   // TextInput alignment is physical. A line height would misplace the caret on iOS.
   const textAlign = direction === 'rtl' ? 'right' : 'left';
 
   return (
     <TextInput
+      accessibilityLanguage={language}
       placeholderTextColor={colors.textMuted}
       cursorColor={colors.primary}
       autoComplete="off"

@@ -9,7 +9,7 @@ import type { LocalDate } from '../../../domain/localDate';
 import { useTranslator } from '../../../i18n/translator';
 import { Banner } from '../../../ui/Banner';
 import { DateField } from '../../../ui/fields/PickerField';
-import { Group, Section, Stack } from '../../../ui/layout';
+import { Card, Group, Section } from '../../../ui/layout';
 import { SwitchRow } from '../../../ui/Row';
 import { TemplateChips } from '../TemplateChips';
 import type { DateFormProps } from './DateFields';
@@ -64,26 +64,26 @@ export function RenewalFields({ control }: DateFormProps): ReactElement | null {
   if (!renewal) return null;
 
   return (
-    <Stack gap="sm">
-      <Group>
-        <SwitchRow
-          title={t('dates.addRenewal')}
-          subtitle={renewal.title}
-          isOn={hasRenewal.value}
-          onChange={hasRenewal.onChange}
-        />
-      </Group>
+    <Group>
+      <SwitchRow
+        title={t('dates.addRenewal')}
+        subtitle={renewal.title}
+        isOn={hasRenewal.value}
+        onChange={hasRenewal.onChange}
+      />
       {hasRenewal.value && (
-        <DateField
-          ref={ref}
-          label={t('dates.fields.renewalDate')}
-          hint={t('dates.renewalHint')}
-          value={renewal.date}
-          onChange={onChange}
-          error={fieldState.error?.message}
-        />
+        <Card>
+          <DateField
+            ref={ref}
+            label={t('dates.fields.renewalDate')}
+            hint={t('dates.renewalHint')}
+            value={renewal.date}
+            onChange={onChange}
+            error={fieldState.error?.message}
+          />
+        </Card>
       )}
-    </Stack>
+    </Group>
   );
 }
 
