@@ -17,6 +17,10 @@ export interface Singleton<Item> extends Observable<Item> {
   update: (changes: Partial<Item>) => void;
 }
 
+// A record is one object cell. TinyBase reserves U+FFFD and U+FFFC as markers, and silently drops a string
+// cell that starts with the first or equals the second, as a pasted title can.
+const RECORD_CELL_ID = 'record';
+
 function toUnsubscribe(store: Store, listenerId: string): Unsubscribe {
   return () => void store.delListener(listenerId);
 }
@@ -33,7 +37,7 @@ function createRowReader<Item>(
 
   return (rowId) => {
     if (!items.has(rowId) && store.hasRow(tableId, rowId)) {
-      items.set(rowId, v.parse(schema, store.getRow(tableId, rowId)));
+      items.set(rowId, v.parse(schema, store.getCell(tableId, rowId, RECORD_CELL_ID)));
     }
     return items.get(rowId);
   };
@@ -53,7 +57,7 @@ export function createCollection<Item extends Row & { id: string }>(
     get: () => (allItems ??= store.getRowIds(tableId).flatMap((rowId) => find(rowId) ?? [])),
     subscribe: (listener) => toUnsubscribe(store, store.addTableListener(tableId, listener)),
     subscribeToItem: (id, listener) => toUnsubscribe(store, store.addRowListener(tableId, id, listener)),
-    put: (item) => void store.setRow(tableId, item.id, v.parse(schema, item)),
+    put: (item) => void store.setCell(tableId, item.id, RECORD_CELL_ID, v.parse(schema, item)),
     delete: (id) => void store.delRow(tableId, id),
   };
 }
@@ -69,7 +73,8 @@ export function createSingleton<Item extends Row & { updatedAt: string }>(
 ): Singleton<Item> {
   const readRow = createRowReader(store, tableId, schema);
   const get = (): Item => readRow(SINGLETON_ROW_ID) ?? defaultItem;
-  const put = (item: Item): void => void store.setRow(tableId, SINGLETON_ROW_ID, v.parse(schema, item));
+  const put = (item: Item): void =>
+    void store.setCell(tableId, SINGLETON_ROW_ID, RECORD_CELL_ID, v.parse(schema, item));
 
   return {
     get,
