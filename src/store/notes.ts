@@ -1,4 +1,5 @@
 import type { Adapters } from '../adapters/adapters';
+import { createOperationQueue } from '../state/operationQueue';
 import { decryptText, encryptText } from './cipher';
 import { createStoredKey, type StoredKey } from './storedKey';
 
@@ -8,12 +9,14 @@ export interface Notes {
   key: StoredKey;
   /** Loads the key without rejecting. Notes stay unavailable until a later attempt succeeds. */
   tryLoadKey: () => Promise<void>;
-  /** Rejects when the key cannot be read or stored. */
+  /** Resolves in call order. Rejects when the key cannot be read or stored. */
   encrypt: (text: string) => Promise<string>;
 }
 
 export function createNotes(adapters: Pick<Adapters, 'keyStore' | 'random' | 'lifecycle'>): Notes {
   const key = createStoredKey('noteKey', NOTE_KEY_BYTE_COUNT, adapters);
+  // Empty text needs no key. Without the queue, it would be written before earlier text that waits for one.
+  const enqueueOperation = createOperationQueue();
 
   // Keychain reads can throw while the phone is being unlocked, so a failed read is repeated once.
   async function tryLoadKey(): Promise<void> {
@@ -27,8 +30,10 @@ export function createNotes(adapters: Pick<Adapters, 'keyStore' | 'random' | 'li
   return {
     key,
     tryLoadKey,
-    encrypt: async (text) =>
-      text === '' ? '' : encryptText(text, await key.loadOrCreate(), adapters.random),
+    encrypt: (text) =>
+      enqueueOperation(async () =>
+        text === '' ? '' : encryptText(text, await key.loadOrCreate(), adapters.random),
+      ),
   };
 }
 

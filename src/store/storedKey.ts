@@ -2,6 +2,7 @@ import { bytesToHex, hexToBytes } from '@noble/ciphers/utils.js';
 import type { Adapters } from '../adapters/adapters';
 import type { KeyName } from '../adapters/storage';
 import { createObservable, type Observable } from '../state/observable';
+import { createOperationQueue } from '../state/operationQueue';
 
 /** A random key in the key store. Each method rejects when the key store does. */
 export interface StoredKey extends Observable<Uint8Array | null> {
@@ -18,14 +19,8 @@ export function createStoredKey(
   { keyStore, random }: Pick<Adapters, 'keyStore' | 'random'>,
 ): StoredKey {
   const loadedKey = createObservable<Uint8Array | null>(null);
-  let lastOperation: Promise<unknown> = Promise.resolve();
-
   // Operations run in order, so that two concurrent first writes cannot create two keys.
-  function enqueueOperation<Result>(operation: () => Promise<Result>): Promise<Result> {
-    const result = lastOperation.then(operation, operation);
-    lastOperation = result;
-    return result;
-  }
+  const enqueueOperation = createOperationQueue();
 
   async function readKey(): Promise<Uint8Array | null> {
     if (loadedKey.get() === null) {
