@@ -47,17 +47,23 @@ export function createAppLock(
     return isAuthenticated;
   }
 
+  function coverContent(): void {
+    coveredAt = clock.getNow().getTime();
+    status.set('covered');
+  }
+
   async function unlock(): Promise<void> {
-    if (!isAuthenticating) status.set((await authenticateUser()) ? 'unlocked' : 'cancelled');
+    if (isAuthenticating) return;
+    const isAuthenticated = await authenticateUser();
+    // The user may have left during the prompt, so the lock timeout must start now.
+    if (isAuthenticated && lifecycle.getState() === 'background') coverContent();
+    else status.set(isAuthenticated ? 'unlocked' : 'cancelled');
   }
 
   function handleLifecycleChange(state: LifecycleState): void {
     // The system prompt itself sends the app to the background and back.
     if (isAuthenticating || persistence.loadStatus.get() !== 'ready') return;
-    if (state === 'background' && settings.get().appLock && status.get() === 'unlocked') {
-      coveredAt = clock.getNow().getTime();
-      status.set('covered');
-    }
+    if (state === 'background' && settings.get().appLock && status.get() === 'unlocked') coverContent();
     if (state !== 'active') return;
     if (status.get() === 'covered') {
       const awayTime = clock.getNow().getTime() - coveredAt;
