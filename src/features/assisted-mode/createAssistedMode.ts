@@ -79,6 +79,7 @@ export function createAssistedMode(dependencies: Dependencies): AssistedMode {
   function stopReading(): void {
     pageReader.stopPageReader();
     store.matchedQuestionId.set(null);
+    offeredDates.clear();
   }
 
   /** A dead process emits nothing, so this also runs on each return to the foreground. */
