@@ -50,6 +50,7 @@ describe('spelling', () => {
     ['ar', 'جواز', 'بالجواز'],
     ['ar', 'لتجديد', 'التجديد'],
     ['ar', 'تجديد', 'وتجديد'],
+    ['ar', 'ندفنو', 'دفن'],
   ])('in %s, %s matches %s', (language, query, text) => {
     const index = createSearchIndex(createCatalog(text), language);
 
@@ -136,6 +137,19 @@ describe('relevance cutoff', () => {
         expect(searchCatalog(indexes[language], query)).toEqual([]);
       },
     );
+  });
+
+  test.each<[Language, string]>([
+    ['en', 'best hockey team'],
+    ['fr', 'meilleur restaurant à Montréal'],
+    ['es', 'receta de paella'],
+    ['ar', 'وصفة كبسة'],
+  ])('in %s, finds nothing for the off-topic query "%s"', (language, query) => {
+    expect(searchCatalog(indexes[language], query)).toEqual([]);
+  });
+
+  test('finds a whole keyword beside an unknown word', () => {
+    expect(listTopResults(indexes.en, 'xqzvw T2201')).toContain('service/child-disability-benefit');
   });
 
   test('omits the entries that match only a common word of the query', () => {

@@ -8,7 +8,8 @@ import { rankEntries } from './searchRanking';
 
 export type { SearchIndex, SearchKind, SearchResult };
 
-const CHUNK_DURATION_MS = 4;
+/** A chunk also finishes its last task, which adds up to about 2 ms. */
+const CHUNK_DURATION_MS = 2;
 
 /** Indexes `catalog` in `language` and in French. */
 export function createSearchIndex(catalog: Catalog, language: Language): SearchIndex {

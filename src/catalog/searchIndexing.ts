@@ -11,6 +11,7 @@ import {
 } from './searchDocuments';
 import {
   addSynonym,
+  createConcept,
   createSynonymNode,
   findConcepts,
   listSynonyms,
@@ -116,7 +117,8 @@ function addDocument(index: SearchIndex, document: SearchDocument): void {
 export function listIndexingTasks(index: SearchIndex, catalog: Catalog, language: Language): (() => void)[] {
   return [
     ...synonymGroups.map(
-      (group, groupIndex) => () => addSynonymGroup(index, listSynonyms(group, language), `#${groupIndex}`),
+      (group, groupIndex) => () =>
+        addSynonymGroup(index, listSynonyms(group, language), createConcept(groupIndex)),
     ),
     ...listSearchDocuments(catalog, language).map((document) => () => addDocument(index, document)),
   ];

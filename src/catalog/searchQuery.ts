@@ -1,8 +1,8 @@
 import type { SearchIndex } from './searchIndexing';
 import { stemWord } from './searchStemmer';
-import { findConcepts } from './searchSynonyms';
+import { findConcepts, isConcept } from './searchSynonyms';
 import { type ComparableName, isContentWord, splitWords, toComparableName } from './searchTokenizer';
-import { findCompletions, findCorrections, findPrefixVariants } from './searchVocabulary';
+import { findAffixVariants, findCompletions, findCorrections } from './searchVocabulary';
 
 const MAX_QUERY_LENGTH = 400;
 const MAX_WORD_COUNT = 40;
@@ -29,6 +29,8 @@ export interface ParsedQuery {
   /** The stems and synonyms of the words that needed no completion or correction. */
   certainTerms: Set<string>;
   comparableName: ComparableName;
+  /** Only one of several words is known, and it belongs to no synonym group: "prix du bitcoin". */
+  isLikelyOffTopic: boolean;
 }
 
 function addTerm(clause: Clause, term: string, weight: number): void {
@@ -38,7 +40,7 @@ function addTerm(clause: Clause, term: string, weight: number): void {
 /** Returns the stems that `word` can stand for, most likely first. */
 function findStems({ vocabulary }: SearchIndex, word: string, isLastWord: boolean): Clause {
   const stem = stemWord(word);
-  const variants = findPrefixVariants(vocabulary, word);
+  const variants = findAffixVariants(vocabulary, word);
   if (isLastWord) variants.push(...findCompletions(vocabulary, word));
   if (vocabulary.stemFrequencies.has(stem)) {
     const clause: Clause = new Map([[stem, EXACT_WEIGHT]]);
@@ -79,10 +81,14 @@ function addPhraseSynonyms(index: SearchIndex, words: string[], clausesByWord: (
   }
 }
 
+function countUnknownWords(clauses: Clause[]): number {
+  return clauses.filter((clause) => clause.size === 0).length;
+}
+
 /** Beside unknown words, an approximation is a coincidence: "recipe" in "pizza recipe" starts "recipient". */
 function removeUnsupportedApproximations(clauses: Clause[]): Clause[] {
   const isKnown = (clause: Clause): boolean => Math.max(...clause.values()) > APPROXIMATION_WEIGHT;
-  const unknownCount = clauses.filter((clause) => clause.size === 0).length;
+  const unknownCount = countUnknownWords(clauses);
   if (unknownCount === 0 || clauses.filter(isKnown).length > unknownCount) return clauses;
   return clauses.map((clause) => (isKnown(clause) ? clause : new Map()));
 }
@@ -103,10 +109,13 @@ export function parseQuery(index: SearchIndex, query: string): ParsedQuery {
   });
   addPhraseSynonyms(index, words, clausesByWord);
   const clauses = removeUnsupportedApproximations(clausesByWord.filter((clause) => clause !== null));
+  const knownCount = clauses.length - countUnknownWords(clauses);
+  const certainTerms = selectTermsAbove(clauses, APPROXIMATION_WEIGHT);
   return {
     clauses,
     likelyTerms: selectTermsAbove(clauses, VARIANT_WEIGHT),
-    certainTerms: selectTermsAbove(clauses, APPROXIMATION_WEIGHT),
+    certainTerms,
     comparableName: toComparableName(words, index.stopWords),
+    isLikelyOffTopic: clauses.length > 1 && knownCount === 1 && ![...certainTerms].some(isConcept),
   };
 }

@@ -58,18 +58,26 @@ function getPhraseBoost({ names, keywords }: IndexedEntry, terms: Set<string>): 
   return 1 + NAME_COVERAGE_BOOST * nameCoverage ** 2 + KEYWORD_BOOST_PER_WORD * keywordLength;
 }
 
+function hasPhraseMatch({ names, keywords }: IndexedEntry, terms: Set<string>): boolean {
+  return [...names, ...keywords].some((phrase) => getCoverage(phrase, terms) === 1);
+}
+
 function getNameMatchLevel({ comparableNames }: IndexedEntry, query: ComparableName): number {
   if (comparableNames.some((name) => name.allWords === query.allWords)) return 2;
   return comparableNames.some((name) => name.withoutStopWords === query.withoutStopWords) ? 1 : 0;
 }
 
-/** Returns the entries that match at least one clause of `query`, best first. */
+/**
+ * Returns the entries that match at least one clause of `query`, best first. A query that is likely
+ * off-topic must contain a whole name or keyword of the entry.
+ */
 export function rankEntries(index: SearchIndex, query: ParsedQuery): ScoredEntry[] {
-  const { clauses, comparableName, likelyTerms, certainTerms } = query;
+  const { clauses, comparableName, likelyTerms, certainTerms, isLikelyOffTopic } = query;
   const scoresByClause = clauses.map((clause) => scoreClause(index, clause));
   const scoredEntries = index.entries.flatMap((entry, documentId): ScoredEntry[] => {
     const scores = scoresByClause.flatMap((clauseScores) => clauseScores.get(documentId) ?? []);
     if (scores.length === 0) return [];
+    if (isLikelyOffTopic && !hasPhraseMatch(entry, likelyTerms)) return [];
     const termScore = scores.reduce((sum, score) => sum + score) * Math.sqrt(scores.length);
     return [
       {

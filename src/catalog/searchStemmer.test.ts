@@ -22,3 +22,11 @@ test('keeps the Arabic word for parents distinct from the word for debt', () => 
 test('keeps the French word for pension distinct from the English word rent', () => {
   expect(stemWord('rentes')).toBe('rente');
 });
+
+test('keeps the Spanish word for French distinct from France', () => {
+  expect(stemWord('frances')).not.toBe(stemWord('france'));
+});
+
+test('keeps the Arabic word for birth distinct from the dialectal word for children', () => {
+  expect(stemWord('ولاده')).not.toBe(stemWord('ولاد'));
+});

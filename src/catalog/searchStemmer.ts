@@ -10,20 +10,23 @@ const ARABIC_SUFFIXES = [
 ];
 /** Conjunctions and prepositions that attach to the next word. */
 const ARABIC_PARTICLES = ['و', 'ب', 'ل', 'ف'];
-const ARABIC_VERB_PREFIX = /^[سب]?[ايتن](?=...)/;
+/** A person prefix, after an optional standard or dialectal tense marker. */
+const ARABIC_VERB_PREFIX = /^[سبحهك]?[ايتن](?=...)/;
+/** Object pronouns, and the dialectal endings for "his" and for negation. */
+const ARABIC_CLITIC_SUFFIXES = ['ونيش', 'وني', 'ولي', 'ني', 'لي', 'و', 'ش'];
 
 // One list serves English, French and Spanish, because a query does not declare its language.
 // prettier-ignore
 const LATIN_SUFFIXES = [
   'amiento', 'imiento', 'acione', 'ement', 'ation', 'acion', 'iendo', 'ieron', 'ando', 'aron', 'arme', 'arse',
-  'ing', 'ado', 'ada', 'ido', 'ida', 'ed', 'ee', 'er', 'ez', 'ar', 'ir',
+  'ing', 'amo', 'aba', 'ado', 'ada', 'ido', 'ida', 'ed', 'ee', 'er', 'ez', 'ar', 'ir',
 ];
 
 /** Words whose stem would be that of an unrelated word: rente (pension) and rent, carta (letter) and carte. */
 // prettier-ignore
 const UNSTEMMED_WORDS = new Set([
-  'rente', 'fille', 'formation', 'formacion', 'partir', 'parto', 'france', 'carta', 'corte', 'ahora', 'apellido',
-  'letter', 'regular', 'hearing', 'enterrement', 'مالك', 'تركه', 'عمليه', 'نفسي', 'نفسيه', 'دوره', 'غيرت', 'مراتي', 'ولدت', 'بلديه',
+  'rente', 'fille', 'formation', 'formacion', 'partir', 'parto', 'france', 'frances', 'carta', 'corte', 'ahora', 'apellido',
+  'letter', 'regular', 'hearing', 'enterrement', 'مالك', 'تركه', 'عمليه', 'نفسي', 'نفسيه', 'دوره', 'غيرت', 'مراتي', 'ولدت', 'ولاده', 'بلديه',
 ]);
 
 /** Removes the first of `suffixes` that leaves at least `minLength` letters. */
@@ -33,6 +36,7 @@ function removeSuffix(word: string, suffixes: string[], minLength: number): stri
 }
 
 function stemLatinWord(word: string): string {
+  if (UNSTEMMED_WORDS.has(word)) return word;
   const singular = word.replace(/(...)ies$/, '$1y').replace(/(..[^s])s$/, '$1');
   if (UNSTEMMED_WORDS.has(singular)) return singular;
   const stem = removeSuffix(singular, LATIN_SUFFIXES, MIN_DERIVED_STEM_LENGTH);
@@ -58,17 +62,21 @@ export function stemWord(word: string): string {
 }
 
 /**
- * Returns `word` with a particle added or removed, and with other verb prefixes. The same letters also
- * begin ordinary words, so `stemWord` keeps them and the caller checks each variant against the vocabulary.
+ * Returns `word` with a particle added or removed, without a clitic suffix, and with other verb prefixes.
+ * The same letters also occur in ordinary words, so `stemWord` keeps them and the caller checks each variant
+ * against the vocabulary.
  */
-export function listArabicPrefixVariants(word: string): string[] {
+export function listArabicAffixVariants(word: string): string[] {
   const hasParticle = word.length > MIN_STEM_LENGTH && ARABIC_PARTICLES.includes(word.charAt(0));
-  const bareWords = hasParticle ? [word, word.slice(1)] : [word];
+  const bareWords = (hasParticle ? [word, word.slice(1)] : [word]).flatMap((form) => [
+    form,
+    removeSuffix(form, ARABIC_CLITIC_SUFFIXES, MIN_STEM_LENGTH),
+  ]);
   const verbRoots = bareWords
     .filter((bareWord) => ARABIC_VERB_PREFIX.test(bareWord) && !bareWord.startsWith('ال'))
     .map((verb) => verb.replace(ARABIC_VERB_PREFIX, ''));
   return [
-    ...bareWords.slice(1),
+    ...bareWords.filter((bareWord) => bareWord !== word),
     ...ARABIC_PARTICLES.map((particle) => particle + removeArabicArticle(word)),
     ...verbRoots.flatMap((root) => [root, `ا${root}`, `ي${root}`, `ت${root}`]),
   ];

@@ -14,6 +14,16 @@ export interface ConceptMatch {
   wordCount: number;
 }
 
+const CONCEPT_PREFIX = '#';
+
+export function createConcept(groupIndex: number): string {
+  return `${CONCEPT_PREFIX}${groupIndex}`;
+}
+
+export function isConcept(term: string): boolean {
+  return term.startsWith(CONCEPT_PREFIX);
+}
+
 export function createSynonymNode(): SynonymNode {
   return { concepts: [], children: new Map() };
 }

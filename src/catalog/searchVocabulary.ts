@@ -1,5 +1,5 @@
 import SearchableMap from 'minisearch/SearchableMap';
-import { isArabicWord, listArabicPrefixVariants, removeArabicArticle, stemWord } from './searchStemmer';
+import { isArabicWord, listArabicAffixVariants, removeArabicArticle, stemWord } from './searchStemmer';
 
 const MAX_COMPLETION_COUNT = 12;
 const MAX_CORRECTION_COUNT = 3;
@@ -42,9 +42,9 @@ export function findCompletions(vocabulary: Vocabulary, prefix: string): string[
   return rankStems(vocabulary, stems).slice(0, MAX_COMPLETION_COUNT);
 }
 
-/** Returns the stems that differ from an Arabic `word` by an attached prefix. */
-export function findPrefixVariants(vocabulary: Vocabulary, word: string): string[] {
-  return isArabicWord(word) ? rankStems(vocabulary, listArabicPrefixVariants(word).map(stemWord)) : [];
+/** Returns the stems that differ from an Arabic `word` by an affix that the stemmer keeps. */
+export function findAffixVariants(vocabulary: Vocabulary, word: string): string[] {
+  return isArabicWord(word) ? rankStems(vocabulary, listArabicAffixVariants(word).map(stemWord)) : [];
 }
 
 function listTranspositions(word: string): string[] {
