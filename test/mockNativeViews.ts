@@ -10,3 +10,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 2000 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 72 }),
 }));
+
+// React Native sets this at start-up and its Jest preset does not. Without it, React Navigation takes its
+// server path and updates its callbacks after passive effects, later than on a phone.
+Object.defineProperty(globalThis, 'navigator', { value: { product: 'ReactNative' }, configurable: true });

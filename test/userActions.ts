@@ -63,8 +63,8 @@ export async function pickValue(label: string, value: string): Promise<void> {
 }
 
 export async function enterSearchQuery(query: string): Promise<void> {
-  // The search index is built in slices, with a timer between them.
   await runAction(() => fireEvent.changeText(screen.getByRole('searchbox'), query));
+  // The search index is built in slices, with a timer between them.
   await pauseTyping();
 }
 
