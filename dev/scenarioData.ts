@@ -23,7 +23,7 @@ const QUESTION_IDS = [
   'other-money',
 ];
 
-const TEXTS = {
+export const SAMPLE_TEXTS = {
   en: {
     daycare: 'Daycare forms',
     permit: 'Work permit expires',
@@ -59,7 +59,7 @@ const TEXTS = {
 };
 
 export function createTypicalDates(language: Language, today: LocalDate): TrackedDate[] {
-  const texts = TEXTS[language];
+  const texts = SAMPLE_TEXTS[language];
   return [
     createSampleDate({
       id: 'daycare',
@@ -105,7 +105,7 @@ function createAnswers(worksheetId: string, answeredCount: number, language: Lan
       });
     return createSampleAnswer(worksheetId, questionId, {
       answer: 'yes',
-      noteCipher: encryptSampleNote(TEXTS[language].note),
+      noteCipher: encryptSampleNote(SAMPLE_TEXTS[language].note),
       week1HoursCipher: encryptSampleNote('12'),
       week1PayCipher: encryptSampleNote('210.50'),
     });
@@ -154,7 +154,7 @@ export function createHeavyData(language: Language, today: LocalDate, scale: num
         date: addDays(today, 2 + ((index * 37) % 700)),
         repeat: (['every14days', 'yearly', 'yearly'] as const)[index % 10] ?? 'none',
         remindOffsetsDays: [30, 7, 1],
-        noteCipher: index % 2 === 0 ? encryptSampleNote(TEXTS[language].note) : '',
+        noteCipher: index % 2 === 0 ? encryptSampleNote(SAMPLE_TEXTS[language].note) : '',
       }),
     ),
     worksheets,

@@ -66,6 +66,9 @@ export const SCENARIOS: Record<string, Scenario> = {
   permissionDenied: withTypicalData({
     state: { permission: { isGranted: false, canAskAgain: false, isChannelBlocked: false } },
   }),
+  permissionNotRequested: withTypicalData({
+    state: { permission: { isGranted: false, canAskAgain: true, isChannelBlocked: false } },
+  }),
   channelBlocked: withTypicalData({
     state: { permission: { isGranted: true, canAskAgain: true, isChannelBlocked: true } },
   }),
@@ -74,6 +77,7 @@ export const SCENARIOS: Record<string, Scenario> = {
   noteKeyLost: withTypicalData({ state: { keys: {} } }),
   noBrowser: withTypicalData({ failingCalls: ['linking.openUrl'] }),
   schedulingFailed: withTypicalData({ failingCalls: ['notifications.schedule'] }),
+  keyStoreFailed: withTypicalData({ failingCalls: ['keyStore.write'] }),
   saveFailed: withTypicalData({ failingCalls: ['storage.write'] }),
   loadFailed: withTypicalData({ failingCalls: ['storage.read'] }),
   newerFormat: { state: { storedDocument: '{"formatVersion":999}' } },

@@ -1,0 +1,4 @@
+import { testEachState } from './states';
+import { expectValidLayout } from './support/layoutChecks';
+
+testEachState(({ page }) => expectValidLayout(page));
