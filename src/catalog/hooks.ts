@@ -20,8 +20,13 @@ export function useCatalog(): Catalog {
   return catalog;
 }
 
-/** Returns null for a blank query, and until the index is built. */
-export function useSearchResults(query: string, kind?: SearchKind): SearchResult[] | null {
+interface CatalogSearch {
+  /** Null for a blank query, and until the index is built. */
+  results: SearchResult[] | null;
+  isWaitingForIndex: boolean;
+}
+
+export function useCatalogSearch(query: string, kind?: SearchKind): CatalogSearch {
   const { loadSearchIndex } = useCatalogProvider();
   const catalog = useCatalog();
   const { language } = useTranslator();
@@ -32,8 +37,9 @@ export function useSearchResults(query: string, kind?: SearchKind): SearchResult
     void loadSearchIndex(catalog, language).then(setIndex);
   }, [loadSearchIndex, catalog, language]);
 
-  return useMemo(
+  const results = useMemo(
     () => (index && deferredQuery.trim() !== '' ? searchCatalog(index, deferredQuery, kind) : null),
     [index, deferredQuery, kind],
   );
+  return { results, isWaitingForIndex: index === null && query.trim() !== '' };
 }

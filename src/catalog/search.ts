@@ -8,8 +8,8 @@ import { rankEntries } from './searchRanking';
 
 export type { SearchIndex, SearchKind, SearchResult };
 
-/** A chunk also finishes its last task, which adds up to about 2 ms. */
-const CHUNK_DURATION_MS = 2;
+/** Most of a frame: on Android a zero timeout waits for the next frame, so shorter chunks would mostly idle. */
+const CHUNK_DURATION_MS = 10;
 
 /** Indexes `catalog` in `language` and in French. */
 export function createSearchIndex(catalog: Catalog, language: Language): SearchIndex {
@@ -18,7 +18,7 @@ export function createSearchIndex(catalog: Catalog, language: Language): SearchI
   return index;
 }
 
-/** Builds the same index as `createSearchIndex`, yielding to the event loop every few milliseconds. */
+/** Builds the same index as `createSearchIndex`, yielding to the event loop between chunks. */
 export async function createSearchIndexAsync(catalog: Catalog, language: Language): Promise<SearchIndex> {
   const index = createEmptyIndex(language);
   let chunkStartTime = performance.now();

@@ -2,7 +2,7 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { TermRow } from '../../catalog/components/EntryRows';
 import { NoResults } from '../../catalog/components/NoResults';
 import { ResultCount } from '../../catalog/components/ResultCount';
-import { useCatalog, useSearchResults } from '../../catalog/hooks';
+import { useCatalog, useCatalogSearch } from '../../catalog/hooks';
 import type { GlossaryTerm } from '../../catalog/schema';
 import { normalizeText } from '../../domain/textNormalization';
 import { useTranslator } from '../../i18n/translator';
@@ -26,7 +26,7 @@ export function GlossaryScreen(): ReactElement {
   const { t } = useTranslator();
   const { glossary } = useCatalog();
   const [query, setQuery] = useState('');
-  const results = useSearchResults(query, 'term');
+  const { results, isWaitingForIndex } = useCatalogSearch(query, 'term');
   const groups = useMemo(
     () => (results ? [{ items: results }] : groupByInitial(glossary)),
     [results, glossary],
@@ -39,7 +39,12 @@ export function GlossaryScreen(): ReactElement {
 
   return (
     <ScreenFrame>
-      <SearchField label={t('glossary.search')} value={query} onChangeText={setQuery} />
+      <SearchField
+        label={t('glossary.search')}
+        value={query}
+        isBusy={isWaitingForIndex}
+        onChangeText={setQuery}
+      />
       <GroupedList
         groups={groups}
         scrollResetKey={query}

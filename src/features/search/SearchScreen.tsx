@@ -2,7 +2,7 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { ChecklistRow, GuideRow, ServiceRow, TemplateRow, TermRow } from '../../catalog/components/EntryRows';
 import { NoResults } from '../../catalog/components/NoResults';
 import { ResultCount } from '../../catalog/components/ResultCount';
-import { useSearchResults } from '../../catalog/hooks';
+import { useCatalogSearch } from '../../catalog/hooks';
 import type { SearchKind, SearchResult } from '../../catalog/search';
 import { useTranslator } from '../../i18n/translator';
 import { Chip, ChipGroup } from '../../ui/Chip';
@@ -58,7 +58,7 @@ function SearchExamples({ onSelect }: { onSelect: (query: string) => void }): Re
 export function SearchScreen(): ReactElement {
   const { t } = useTranslator();
   const [query, setQuery] = useState('');
-  const results = useSearchResults(query);
+  const { results, isWaitingForIndex } = useCatalogSearch(query);
   const [expandedKinds, setExpandedKinds] = useState<SearchKind[]>([]);
 
   const groups = useMemo(() => {
@@ -91,7 +91,13 @@ export function SearchScreen(): ReactElement {
 
   return (
     <ScreenFrame>
-      <SearchField label={t('search.everything')} value={query} onChangeText={changeQuery} autoFocus />
+      <SearchField
+        label={t('search.everything')}
+        value={query}
+        isBusy={isWaitingForIndex}
+        onChangeText={changeQuery}
+        autoFocus
+      />
       <GroupedList
         groups={groups}
         scrollResetKey={query}

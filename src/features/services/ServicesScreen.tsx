@@ -3,7 +3,7 @@ import { ServiceRow } from '../../catalog/components/EntryRows';
 import { NoResults } from '../../catalog/components/NoResults';
 import { ResultCount } from '../../catalog/components/ResultCount';
 import { useSavedPartition } from '../../catalog/components/SaveButton';
-import { useCatalog, useSearchResults } from '../../catalog/hooks';
+import { useCatalog, useCatalogSearch } from '../../catalog/hooks';
 import { getEntry } from '../../catalog/lookup';
 import type { LifeEventId, Service } from '../../catalog/schema';
 import { useTranslator } from '../../i18n/translator';
@@ -27,7 +27,7 @@ export function ServicesScreen(): ReactElement {
   const { services, lifeEvents } = useCatalog();
   const [query, setQuery] = useState('');
   const [lifeEventId, setLifeEventId] = useState<LifeEventId | null>(null);
-  const results = useSearchResults(query, 'service');
+  const { results, isWaitingForIndex } = useCatalogSearch(query, 'service');
 
   const shownServices = useMemo(() => {
     const matches = results?.map(({ id }) => getEntry(services, id)) ?? services;
@@ -75,7 +75,12 @@ export function ServicesScreen(): ReactElement {
 
   return (
     <ScreenFrame>
-      <SearchField label={t('services.search')} value={query} onChangeText={setQuery} />
+      <SearchField
+        label={t('services.search')}
+        value={query}
+        isBusy={isWaitingForIndex}
+        onChangeText={setQuery}
+      />
       <GroupedList
         groups={groups}
         scrollResetKey={query}

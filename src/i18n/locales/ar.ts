@@ -120,6 +120,7 @@ export const ar: Messages = {
   search: {
     title: 'البحث',
     everything: 'ابحث في الأدلة والخدمات',
+    busy: 'جارٍ البحث',
     clear: 'مسح البحث',
     clearAndRetry: 'بحث جديد',
     examplesHeading: 'اسأل بكلماتك',

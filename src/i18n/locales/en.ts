@@ -102,6 +102,7 @@ export const en = {
   search: {
     title: 'Search',
     everything: 'Search guides, services, terms',
+    busy: 'Searching',
     clear: 'Clear the search',
     clearAndRetry: 'Start a new search',
     examplesHeading: 'Ask in your own words',

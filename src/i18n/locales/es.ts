@@ -112,6 +112,7 @@ export const es: Messages = {
   search: {
     title: 'Buscar',
     everything: 'Guías, servicios, términos',
+    busy: 'Buscando',
     clear: 'Borrar la búsqueda',
     clearAndRetry: 'Nueva búsqueda',
     examplesHeading: 'Pregunte con sus palabras',

@@ -113,6 +113,7 @@ export const fr: Messages = {
   search: {
     title: 'Recherche',
     everything: 'Guides, services, termes',
+    busy: 'Recherche en cours',
     clear: 'Effacer la recherche',
     clearAndRetry: 'Nouvelle recherche',
     examplesHeading: 'Dites-le dans vos mots',

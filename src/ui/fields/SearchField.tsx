@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useTranslator } from '../../i18n/translator';
 import { IconButton } from '../Button';
 import { Icon } from '../Icon';
@@ -14,17 +14,22 @@ interface SearchFieldProps {
   label: string;
   value: string;
   onChangeText: (text: string) => void;
+  isBusy: boolean;
   autoFocus?: boolean;
 }
 
 /** A search box that stays above a list. */
-export function SearchField({ label, ...inputProps }: SearchFieldProps): ReactElement {
+export function SearchField({ label, isBusy, ...inputProps }: SearchFieldProps): ReactElement {
   const { colors, isTextLarge } = useTheme();
   const { t } = useTranslator();
   return (
     <View style={[useContentColumnStyle(), styles.container]}>
       <View style={[styles.box, { backgroundColor: colors.surfaceMuted }]}>
-        <Icon name="search" />
+        {isBusy ? (
+          <ActivityIndicator aria-label={t('search.busy')} color={colors.primary} />
+        ) : (
+          <Icon name="search" />
+        )}
         <Input
           role="searchbox"
           aria-label={label}
