@@ -21,10 +21,15 @@ function loadInvalidCatalog(): never {
   throw new Error('The catalog failed on demand in the invalidCatalog scenario');
 }
 
+function throwRenderError(): never {
+  throw new Error('Rendering failed on demand in the unexpectedError scenario');
+}
+
 const options = parsePreviewOptions(window.location.search);
 const scenario = options.scenario === null ? null : getScenario(options.scenario);
 const device = createPreviewDevice(scenario, options);
-const adapters = { ...device, ...createPreviewViews(options, scenario, device.dialogs) };
+const clock = scenario?.hasRenderError ? { ...device.clock, subscribe: throwRenderError } : device.clock;
+const adapters = { ...device, clock, ...createPreviewViews(options, device.dialogs) };
 const services = createAppServices(adapters, scenario?.hasInvalidCatalog ? loadInvalidCatalog : undefined);
 
 window.preview = { device, services };

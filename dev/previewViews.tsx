@@ -11,7 +11,6 @@ import type { ViewAdapters } from '../test/fakes/createFakeDevice';
 import type { FakeDialogs } from '../test/fakes/fakeFeedback';
 import { PreviewDialog } from './PreviewDialog';
 import type { PreviewOptions } from './previewOptions';
-import type { Scenario } from './scenarios';
 
 /** From this window width, preview.css frames the app at phone size beside the panel. */
 export const MIN_PANEL_WINDOW_WIDTH = 1000;
@@ -63,15 +62,7 @@ function PlaceholderAd(): ReactElement {
   );
 }
 
-function ThrowingAd(): never {
-  throw new Error('Rendering failed on demand in the unexpectedError scenario');
-}
-
-export function createPreviewViews(
-  options: PreviewOptions,
-  scenario: Scenario | null,
-  dialogs: FakeDialogs,
-): ViewAdapters {
+export function createPreviewViews(options: PreviewOptions, dialogs: FakeDialogs): ViewAdapters {
   function DirectionRoot({ direction, children }: PropsWithChildren<{ direction: Direction }>): ReactElement {
     const { language } = useTranslator();
     useEffect(() => document.documentElement.setAttribute('lang', language), [language]);
@@ -93,7 +84,6 @@ export function createPreviewViews(
     };
   }
 
-  const WorkingAd = options.hasAd ? PlaceholderAd : (): null => null;
   return {
     layout: {
       DirectionRoot,
@@ -104,6 +94,6 @@ export function createPreviewViews(
     },
     sheet: { screenOptions: { presentation: 'transparentModal' }, Frame: SheetFrame },
     dateTimePicker: { presentation: 'inline', Picker },
-    AdSlot: scenario?.hasRenderError ? ThrowingAd : WorkingAd,
+    AdSlot: options.hasAd ? PlaceholderAd : () => null,
   };
 }

@@ -12,7 +12,7 @@ export interface Scenario {
   /** Adapter calls that always reject. */
   failingCalls?: string[];
   hasInvalidCatalog?: boolean;
-  /** The ad slot throws while it renders, which trips Home's error boundary. */
+  /** Subscribing to the clock throws, which trips Home's error boundary. */
   hasRenderError?: boolean;
 }
 

@@ -14,7 +14,7 @@ import { LoadFailureScreen } from './features/settings/LoadFailureScreen';
 import { useTranslator } from './i18n/translator';
 import { Navigation } from './navigation/Navigation';
 import { useObservable } from './state/useObservable';
-import { ErrorBoundary } from './ui/ErrorBoundary';
+import { ScreenErrorBoundary } from './ui/ErrorBoundary';
 import { useTheme } from './ui/theme';
 
 const FONTS = { ReadexPro_400Regular, ReadexPro_500Medium, ReadexPro_600SemiBold };
@@ -40,7 +40,7 @@ function AppContent({ services }: AppProps): ReactElement | null {
   if (isStarting) return null;
   return (
     <layout.DirectionRoot direction={direction}>
-      <ErrorBoundary isHeaderless>
+      <ScreenErrorBoundary isHeaderless>
         {loadStatus === 'ready' ? (
           <LockGate>
             <Navigation sources={services.navigationSources} />
@@ -48,7 +48,7 @@ function AppContent({ services }: AppProps): ReactElement | null {
         ) : (
           <LoadFailureScreen status={loadStatus} />
         )}
-      </ErrorBoundary>
+      </ScreenErrorBoundary>
     </layout.DirectionRoot>
   );
 }

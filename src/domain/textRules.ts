@@ -1,7 +1,7 @@
 import { containsSinLikeNumber } from './socialInsuranceNumber';
 
 export const MAX_TITLE_LENGTH = 80;
-export const MAX_NOTE_LENGTH = 5000;
+const MAX_NOTE_LENGTH = 5000;
 const MAX_WORK_DETAIL_LENGTH = 100;
 
 export type TextError =

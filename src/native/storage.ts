@@ -1,6 +1,7 @@
 import { Directory, Paths } from 'expo-file-system';
 import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 import type { DocumentStorage } from '../adapters/storage';
+import { createOperationQueue } from '../state/operationQueue';
 
 const DATABASE_NAME = 'user-data.db';
 
@@ -13,14 +14,8 @@ const SETUP_SQL = `
 export function createStorage(): DocumentStorage {
   // `deleteDatabaseAsync` leaves the journal behind, so the database has a directory that `erase` deletes.
   const directory = new Directory(Paths.document, 'database');
-  let lastOperation: Promise<unknown> = Promise.resolve();
-
-  /** Runs operations in call order, so that `erase` never deletes an open database. */
-  function enqueueOperation<Result>(operation: () => Promise<Result>): Promise<Result> {
-    const result = lastOperation.then(operation, operation);
-    lastOperation = result;
-    return result;
-  }
+  // Operations run in order, so that `erase` never deletes an open database.
+  const enqueueOperation = createOperationQueue();
 
   function runQuery<Result>(query: (database: SQLiteDatabase) => Promise<Result>): Promise<Result> {
     return enqueueOperation(async () => {

@@ -35,7 +35,7 @@ import { WorksheetsScreen } from '../features/worksheets/WorksheetsScreen';
 import { useTranslator } from '../i18n/translator';
 import { ReminderHourSheet } from '../reminders/ReminderHourSheet';
 import { useSetting } from '../store/hooks';
-import { ErrorBoundary } from '../ui/ErrorBoundary';
+import { ScreenErrorBoundary } from '../ui/ErrorBoundary';
 import { useTheme } from '../ui/theme';
 import { typography } from '../ui/tokens';
 import type { RouteParams } from './routes';
@@ -50,15 +50,17 @@ function renderScreenLayout({
   route: { name: keyof RouteParams };
 }): ReactElement {
   return (
-    <ErrorBoundary isHeaderless={route.name === 'Home' || route.name === 'Welcome'}>{children}</ErrorBoundary>
+    <ScreenErrorBoundary isHeaderless={route.name === 'Home' || route.name === 'Welcome'}>
+      {children}
+    </ScreenErrorBoundary>
   );
 }
 
 function renderCatalogScreenLayout({ children }: { children: ReactElement }): ReactElement {
   return (
-    <ErrorBoundary isHeaderless={false}>
+    <ScreenErrorBoundary isHeaderless={false}>
       <CatalogGate>{children}</CatalogGate>
-    </ErrorBoundary>
+    </ScreenErrorBoundary>
   );
 }
 

@@ -6,7 +6,7 @@ import { compareTriggers, createTrigger, HOUR_MS, listDateTriggers, type Trigger
 
 /** iOS keeps 64 pending notifications and drops the rest without an error. */
 const MAX_SCHEDULED_COUNT = 60;
-export const FOLLOW_UP_DAYS = [2, 7] as const;
+const FOLLOW_UP_DAYS = [2, 7] as const;
 
 export interface ReminderInput {
   trackedDates: TrackedDate[];

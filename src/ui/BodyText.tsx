@@ -5,14 +5,14 @@ import { ReadingGroup } from './ReadingGroup';
 import { Text } from './Text';
 import { spacing } from './tokens';
 
-export interface BodyLine {
+interface BodyLine {
   /** "•" or "1." for a list item. */
   marker: string | null;
   text: string;
 }
 
 /** Splits catalog text into paragraphs, bullets ("- ") and numbered steps ("1. "). */
-export function parseBody(body: string): BodyLine[] {
+function parseBody(body: string): BodyLine[] {
   return body.split('\n').map((line) => {
     const [, marker, text] = /^(-|\d+\.) (.*)$/.exec(line) ?? [];
     if (marker === undefined || text === undefined) return { marker: null, text: line };

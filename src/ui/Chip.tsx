@@ -50,7 +50,7 @@ export function ChipGroup({
   );
 }
 
-interface ChipChoiceProps<Value> {
+export interface ChipChoiceProps<Value> {
   label: string;
   options: readonly Value[];
   value: Value;

@@ -3,30 +3,9 @@ import { useTranslator } from '../i18n/translator';
 import { Button } from './Button';
 import { MessageScreen } from './MessageScreen';
 
-function ErrorScreen({
-  onRetry,
-  isHeaderless,
-}: {
-  onRetry: () => void;
-  isHeaderless: boolean;
-}): ReactElement {
-  const { t } = useTranslator();
-  return (
-    <MessageScreen
-      icon="circle-alert"
-      title={t('startup.errorTitle')}
-      message={t('startup.errorMessage')}
-      isHeaderless={isHeaderless}
-      footer={<Button label={t('common.tryAgain')} onPress={onRetry} />}
-    />
-  );
-}
+type ErrorBoundaryProps = PropsWithChildren<{ renderFallback: (retry: () => void) => ReactNode }>;
 
-/** Offers a retry after a rendering error. The store lives outside the React tree, so no data is affected. */
-export class ErrorBoundary extends Component<
-  PropsWithChildren<{ isHeaderless: boolean }>,
-  { hasError: boolean }
-> {
+export class ErrorBoundary extends Component<ErrorBoundaryProps, { hasError: boolean }> {
   override state = { hasError: false };
 
   static getDerivedStateFromError(): { hasError: boolean } {
@@ -34,12 +13,25 @@ export class ErrorBoundary extends Component<
   }
 
   override render(): ReactNode {
-    if (!this.state.hasError) return this.props.children;
-    return (
-      <ErrorScreen
-        isHeaderless={this.props.isHeaderless}
-        onRetry={() => this.setState({ hasError: false })}
-      />
-    );
+    const { children, renderFallback } = this.props;
+    return this.state.hasError ? renderFallback(() => this.setState({ hasError: false })) : children;
   }
+}
+
+/** Offers a retry after a rendering error. The store lives outside the React tree, so no data is affected. */
+export function ScreenErrorBoundary({
+  isHeaderless,
+  children,
+}: PropsWithChildren<{ isHeaderless: boolean }>): ReactElement {
+  const { t } = useTranslator();
+  const renderErrorScreen = (retry: () => void): ReactElement => (
+    <MessageScreen
+      icon="circle-alert"
+      title={t('startup.errorTitle')}
+      message={t('startup.errorMessage')}
+      isHeaderless={isHeaderless}
+      footer={<Button label={t('common.tryAgain')} onPress={retry} />}
+    />
+  );
+  return <ErrorBoundary renderFallback={renderErrorScreen}>{children}</ErrorBoundary>;
 }

@@ -8,21 +8,7 @@ import {
   useRef,
 } from 'react';
 import { ScrollView, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
-import { spacing } from './tokens';
-
-const REVEAL_MARGIN = spacing.lg;
-
-interface Extent {
-  top: number;
-  height: number;
-}
-
-/** Returns the scroll offset nearest to `viewport.top` that shows `target`, or its top when it is too tall. */
-export function getRevealOffset(target: Extent, viewport: Extent): number {
-  const maxOffset = target.top - REVEAL_MARGIN;
-  const minOffset = target.top + target.height + REVEAL_MARGIN - viewport.height;
-  return Math.max(0, Math.min(maxOffset, Math.max(minOffset, viewport.top)));
-}
+import { type Extent, getRevealOffset } from './revealOffset';
 
 /** Scrolls `view` into sight, and again whenever the keyboard resizes the viewport, until the user scrolls. */
 type RevealView = (view: View | null) => void;

@@ -69,12 +69,11 @@ export function createAppLock(
       const awayTime = clock.getNow().getTime() - coveredAt;
       status.set(awayTime >= 0 && awayTime < LOCK_TIMEOUT_MS ? 'unlocked' : 'locked');
     }
-    if (isHiddenInAppSwitcher) applyAppSwitcherSetting();
     void (status.get() === 'locked' ? unlock() : refreshDeviceLock());
   }
 
-  /** Repeated on each foreground, because Android sets the flag on an activity, which can be recreated. */
   function applyAppSwitcherSetting(): void {
+    if (settings.get().appLock === isHiddenInAppSwitcher) return;
     isHiddenInAppSwitcher = settings.get().appLock;
     void Promise.allSettled([authentication.setHiddenInAppSwitcher(isHiddenInAppSwitcher)]);
   }
@@ -84,9 +83,7 @@ export function createAppLock(
     if (!settings.get().appLock) status.set('unlocked');
     handleLifecycleChange(lifecycle.getState());
   });
-  settings.subscribe(() => {
-    if (settings.get().appLock !== isHiddenInAppSwitcher) applyAppSwitcherSetting();
-  });
+  settings.subscribe(applyAppSwitcherSetting);
   lifecycle.subscribe(handleLifecycleChange);
 
   return {

@@ -1,7 +1,8 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { useAdapters } from '../../adapters/adapters';
+import { ErrorBoundary } from '../../ui/ErrorBoundary';
 
-/** The ad slot, hidden while the device is offline. */
+/** The ad slot, collapsed while the device is offline and after a failure. */
 export function AdBanner(): ReactElement | null {
   const { AdSlot, connectivity } = useAdapters();
   const [isConnected, setIsConnected] = useState<boolean | null>(null);
@@ -11,5 +12,10 @@ export function AdBanner(): ReactElement | null {
     return connectivity.subscribe(setIsConnected);
   }, [connectivity]);
 
-  return isConnected === false ? null : <AdSlot isPersonalized={false} />;
+  if (isConnected === false) return null;
+  return (
+    <ErrorBoundary renderFallback={() => null}>
+      <AdSlot isPersonalized={false} />
+    </ErrorBoundary>
+  );
 }

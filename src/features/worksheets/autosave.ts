@@ -1,7 +1,7 @@
 import { endsInDigitOrSeparator } from '../../domain/socialInsuranceNumber';
 import type { TextRule } from '../../domain/textRules';
 
-export const AUTOSAVE_DELAY_MS = 600;
+const AUTOSAVE_DELAY_MS = 600;
 
 /** `pending` text will be saved. `invalid` and `failed` text will not, until something changes. */
 export type DraftStatus = 'saved' | 'pending' | 'invalid' | 'failed';

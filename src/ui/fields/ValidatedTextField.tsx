@@ -6,7 +6,7 @@ import { TextField, type TextFieldProps } from './TextField';
 
 export const TYPING_PAUSE_MS = 800;
 
-export function describeTextError(error: TextError, t: TFunction): string {
+function describeTextError(error: TextError, t: TFunction): string {
   if (error.code !== 'tooLong') return t(`fieldErrors.${error.code}`);
   return t('fieldErrors.tooLong', { maxLength: error.maxLength, length: error.length });
 }

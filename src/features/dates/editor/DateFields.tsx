@@ -5,8 +5,7 @@ import { findNoteError, findTitleError } from '../../../domain/textRules';
 import { DATE_CATEGORIES } from '../../../domain/trackedDate';
 import { useTranslator } from '../../../i18n/translator';
 import { useDecryptedNote } from '../../../store/hooks';
-import { ChipChoice } from '../../../ui/Chip';
-import { Field } from '../../../ui/fields/Field';
+import { ChoiceField } from '../../../ui/fields/ChoiceField';
 import { DateField, TimeField } from '../../../ui/fields/PickerField';
 import { ValidatedTextField } from '../../../ui/fields/ValidatedTextField';
 import type { DateFormValues } from './dateForm';
@@ -42,7 +41,11 @@ export function DateAndTimeFields({ control }: DateFormProps): ReactElement {
   const {
     field: { ref, value, onChange },
     fieldState,
-  } = useController({ control, name: 'date', rules: { required: t('fieldErrors.dateRequired') } });
+  } = useController({
+    control,
+    name: 'date',
+    rules: { required: t('fieldErrors.dateRequired'), deps: 'renewalDate' },
+  });
   const { field: time } = useController({ control, name: 'time' });
   return (
     <>
@@ -61,34 +64,28 @@ export function DateAndTimeFields({ control }: DateFormProps): ReactElement {
 export function RepeatField({ control }: DateFormProps): ReactElement {
   const { t } = useTranslator();
   const { field } = useController({ control, name: 'repeat' });
-  const label = t('dates.fields.repeat');
   return (
-    <Field label={label}>
-      <ChipChoice
-        label={label}
-        options={REPEATS}
-        value={field.value}
-        getOptionLabel={(repeat) => t(`dates.repeats.${repeat}`)}
-        onChange={field.onChange}
-      />
-    </Field>
+    <ChoiceField
+      label={t('dates.fields.repeat')}
+      options={REPEATS}
+      value={field.value}
+      getOptionLabel={(repeat) => t(`dates.repeats.${repeat}`)}
+      onChange={field.onChange}
+    />
   );
 }
 
 export function CategoryField({ control }: DateFormProps): ReactElement {
   const { t } = useTranslator();
   const { field } = useController({ control, name: 'category' });
-  const label = t('dates.fields.category');
   return (
-    <Field label={label}>
-      <ChipChoice
-        label={label}
-        options={DATE_CATEGORIES}
-        value={field.value}
-        getOptionLabel={(category) => t(`dates.categories.${category}`)}
-        onChange={field.onChange}
-      />
-    </Field>
+    <ChoiceField
+      label={t('dates.fields.category')}
+      options={DATE_CATEGORIES}
+      value={field.value}
+      getOptionLabel={(category) => t(`dates.categories.${category}`)}
+      onChange={field.onChange}
+    />
   );
 }
 
