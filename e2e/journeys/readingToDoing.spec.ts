@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 import { getEntry } from '../../src/catalog/lookup';
 import { catalog, getChecklistStep } from '../support/catalog';
 import { test } from '../support/fixtures';
-import { completeOnboarding, openChecklist, saveDate } from '../support/steps';
+import { completeOnboarding, openChecklist, openGuides, saveDate } from '../support/steps';
 
 test.beforeEach(({ app }) => completeOnboarding(app));
 
@@ -55,7 +55,7 @@ test.describe('in Arabic', () => {
     await expect
       .poll(() => app.listReminderDays(deadlineTitle))
       .toEqual(['2027-01-27', '2027-02-03', '2027-02-09', '2027-02-10']);
-    await app.tap(t('guides.title'));
+    await openGuides(app);
     await app.expectControl(t('saved.heading'), 'heading');
     await expect(app.getControl(guideTitle).first()).toBeInViewport();
   });

@@ -1,7 +1,7 @@
 import { getEntry } from '../../src/catalog/lookup';
 import type { AppDriver } from '../support/AppDriver';
 import { catalog } from '../support/catalog';
-import { openGuide } from '../support/steps';
+import { openGuide, openGuides } from '../support/steps';
 import type { ScreenState } from './screenState';
 
 const SAVED_GUIDE_ID = 'permit-expiring';
@@ -19,7 +19,7 @@ export const GUIDE_STATES: ScreenState[] = [
     name: 'guides-list',
     scenario: 'empty',
     async runSteps(app, t) {
-      await app.tap(t('guides.title'));
+      await openGuides(app);
       await app.expectText(t('glossary.summary'));
     },
   },
@@ -27,7 +27,7 @@ export const GUIDE_STATES: ScreenState[] = [
     name: 'guides-saved',
     scenario: 'typical',
     async runSteps(app, t) {
-      await app.tap(t('guides.title'));
+      await openGuides(app);
       await app.expectText(t('saved.heading'));
     },
   },

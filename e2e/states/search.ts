@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 import { getEntry } from '../../src/catalog/lookup';
 import type { AppDriver } from '../support/AppDriver';
 import { catalog } from '../support/catalog';
-import { openService, tapFirstPhoneNumber } from '../support/steps';
+import { openGuides, openService, tapFirstPhoneNumber } from '../support/steps';
 import type { ScreenState } from './screenState';
 
 const UNMATCHED_QUERY = 'zzqqxx';
@@ -10,7 +10,7 @@ const RAMQ_NUMBER = getEntry(catalog.phones, 'ramq').number;
 const TERM = getEntry(catalog.glossary, 'avis-de-cotisation');
 
 async function openGlossary(app: AppDriver): Promise<void> {
-  await app.tap(app.t('guides.title'));
+  await openGuides(app);
   await app.tap(app.t('glossary.title'));
 }
 

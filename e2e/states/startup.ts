@@ -1,3 +1,4 @@
+import { openGuides } from '../support/steps';
 import type { ScreenState } from './screenState';
 
 // The splash screen is native, so the preview has no state for it.
@@ -52,7 +53,7 @@ export const STARTUP_STATES: ScreenState[] = [
     name: 'invalid-catalog',
     scenario: 'invalidCatalog',
     async runSteps(app, t) {
-      await app.tap(t('guides.title'));
+      await openGuides(app);
       await app.expectText(t('catalog.invalidTitle'));
     },
   },

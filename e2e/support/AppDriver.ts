@@ -109,7 +109,8 @@ export class AppDriver {
   /** Asserts that `text` is shown, and scrolls to it. */
   async expectText(text: string): Promise<void> {
     await expect(this.getText(text)).toBeVisible();
-    await this.getText(text).scrollIntoViewIfNeeded();
+    // A snackbar is remounted when the screen under it closes, which detaches the element mid-scroll.
+    await expect(() => this.getText(text).scrollIntoViewIfNeeded()).toPass({ timeout: 10_000 });
   }
 
   async expectControl(label: string, role: Role = 'button'): Promise<void> {

@@ -18,8 +18,13 @@ export async function completeOnboarding(app: AppDriver): Promise<void> {
 
 // The `open` steps start on Home.
 
+export async function openGuides(app: AppDriver): Promise<void> {
+  // In French and Spanish, the search button's name starts with the same word.
+  await app.tapLocator(app.page.getByRole('button', { name: app.t('guides.title'), exact: true }));
+}
+
 export async function openGuide(app: AppDriver, guideId: string): Promise<void> {
-  await app.tap(app.t('guides.title'));
+  await openGuides(app);
   await app.tapListRow(getEntry(catalog.guides, guideId).title[app.language]);
 }
 
