@@ -53,6 +53,11 @@ body {
   justify-content: center;
 }
 
+/* The native header's title has room for Arabic descenders. */
+.phone [aria-level] {
+  line-height: 1.75;
+}
+
 /* The native header keeps its end controls clear of the edge. */
 .phone [data-testid='header-controls'] {
   margin-inline-end: 8px;

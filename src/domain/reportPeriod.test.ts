@@ -2,6 +2,7 @@ import {
   arePeriodsOverlapping,
   createFullPeriod,
   findPeriodError,
+  isPeriodOfReport,
   splitIntoWeeks,
   suggestPeriod,
 } from './reportPeriod';
@@ -53,4 +54,13 @@ test('splits a period that touches three calendar weeks after 7 days', () => {
     { periodStart: '2027-01-13', periodEnd: '2027-01-19' },
     { periodStart: '2027-01-20', periodEnd: '2027-01-26' },
   ]);
+});
+
+test.each([
+  ['2027-01-17', true],
+  ['2027-01-15', true],
+  ['2027-01-03', false],
+  ['2027-01-31', false],
+])('January 3 to 16 is the period of the report of %s: %s', (reportDate, expected) => {
+  expect(isPeriodOfReport({ periodStart: '2027-01-03', periodEnd: '2027-01-16' }, reportDate)).toBe(expected);
 });

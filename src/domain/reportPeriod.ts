@@ -36,6 +36,11 @@ export function suggestPeriod(lastPeriodEnd: LocalDate | null, reportDate: Local
   return createFullPeriod(addDays(sundayAfterPeriod, -MAX_PERIOD_DAYS));
 }
 
+/** Tells whether `period` ends in the two weeks that the report opening on `reportDate` covers. */
+export function isPeriodOfReport({ periodEnd }: Period, reportDate: LocalDate): boolean {
+  return arePeriodsOverlapping({ periodStart: periodEnd, periodEnd }, suggestPeriod(null, reportDate));
+}
+
 /** Splits `period` after its first Saturday, or after 7 days when that would leave a third week. */
 export function splitIntoWeeks(period: Period): Period[] {
   const firstSaturday = addDays(period.periodStart, 6 - getWeekday(period.periodStart));

@@ -1,4 +1,4 @@
-import { type PropsWithChildren, type ReactElement, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { Animated, Pressable, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useTranslator } from '../i18n/translator';
@@ -14,15 +14,18 @@ const DELETE_DISTANCE = 220;
 const ACTIVATION_DISTANCE = 12;
 const SETTLE_DURATION_MS = 120;
 
+interface SwipeToDeleteProps {
+  /** The row must ignore presses while `isSwiped`. */
+  children: (isSwiped: boolean) => ReactElement;
+  onDelete: () => void;
+  testID: string;
+}
+
 /**
  * A short swipe toward the start edge shows a Delete button, and a long one deletes. In a recycling
  * list, give it the record's id as `key`, so that a reused cell starts closed.
  */
-export function SwipeToDelete({
-  children,
-  onDelete,
-  testID,
-}: PropsWithChildren<{ onDelete: () => void; testID: string }>): ReactElement {
+export function SwipeToDelete({ children, onDelete, testID }: SwipeToDeleteProps): ReactElement {
   const { colors, isTextLarge } = useTheme();
   const { t, direction } = useTranslator();
   const [translation] = useState(() => new Animated.Value(0));
@@ -76,7 +79,7 @@ export function SwipeToDelete({
           </View>
         )}
         <Animated.View style={{ backgroundColor: colors.surface, transform: [{ translateX: translation }] }}>
-          {children}
+          {children(phase !== 'closed')}
           {phase !== 'closed' && (
             <Pressable
               role="button"

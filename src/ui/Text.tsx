@@ -46,7 +46,11 @@ export function Text({
     <NativeText
       accessibilityLanguage={language}
       role={isHeading ? 'heading' : undefined}
-      style={[useTextStyle(variant), { color: colors[color], textAlign, flexShrink: 1 }, style]}
+      style={[
+        useTextStyle(variant),
+        { color: colors[color], textAlign, flexShrink: 1, maxWidth: '100%' },
+        style,
+      ]}
       {...props}
     >
       {direction === 'rtl' ? markRightToLeft(children) : children}

@@ -79,7 +79,7 @@ function AvailableModeScreen({ assistedMode }: { assistedMode: AssistedMode }): 
   return (
     <Screen
       footer={status === 'on' ? <OpenReportingPageButton variant="filled" /> : acceptButton}
-      secondaryFooter={isConsentNeeded ? declineButton : turnOffButton}
+      secondaryFooter={isConsentNeeded && declineButton}
     >
       <Wrap>
         <Pill {...STATUS_PILLS[status]} label={t(`assisted.statuses.${status}`)} />
@@ -97,6 +97,7 @@ function AvailableModeScreen({ assistedMode }: { assistedMode: AssistedMode }): 
           <BodyText body={t(`assisted.steps.${status}`)} />
         </Card>
       )}
+      {!isConsentNeeded && turnOffButton}
       {status === 'waiting' && <Banner tone="primary" message={t('assisted.restricted')} />}
       {(status === 'waiting' || (status === 'on' && !isBrowserSupported)) && (
         <EnterDateButton variant="tonal" />

@@ -29,7 +29,13 @@ function DateBadge({ date, tone }: { date: LocalDate; tone: Tone }): ReactElemen
   );
 }
 
-export function DateRow({ entry, onDelete }: { entry: DateEntry; onDelete?: () => void }): ReactElement {
+interface DateRowProps {
+  entry: DateEntry;
+  isDisabled?: boolean;
+  onDelete?: () => void;
+}
+
+export function DateRow({ entry, isDisabled, onDelete }: DateRowProps): ReactElement {
   const { t, formatFullDate, formatRelativeDay, formatTime } = useTranslator();
   const { isTextLarge } = useTheme();
   const navigation = useNavigation();
@@ -60,6 +66,7 @@ export function DateRow({ entry, onDelete }: { entry: DateEntry; onDelete?: () =
       subtitle={details.filter(Boolean).join(' · ')}
       extraLabel={joinLabels(isTextLarge ? undefined : fullDate, status)}
       onPress={() => navigation.navigate('DateEditor', { dateId: trackedDate.id })}
+      disabled={isDisabled}
       accessibilityActions={onDelete && [{ name: 'delete', label: t('common.delete') }]}
       onAccessibilityAction={({ nativeEvent }) => nativeEvent.actionName === 'delete' && onDelete?.()}
     >

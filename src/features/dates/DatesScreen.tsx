@@ -74,7 +74,9 @@ function DateList(): ReactElement {
           testID={`swipe-${entry.trackedDate.title}`}
           onDelete={() => deleteDate(entry.trackedDate)}
         >
-          <DateRow entry={entry} onDelete={() => deleteDate(entry.trackedDate)} />
+          {(isSwiped) => (
+            <DateRow entry={entry} isDisabled={isSwiped} onDelete={() => deleteDate(entry.trackedDate)} />
+          )}
         </SwipeToDelete>
       )}
     />

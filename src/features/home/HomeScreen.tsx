@@ -1,11 +1,13 @@
 import { type ReactElement, useMemo } from 'react';
 import { useToday } from '../../adapters/useClock';
+import { isPeriodOfReport } from '../../domain/reportPeriod';
 import { capitalizeText } from '../../i18n/dateFormatter';
 import { useTranslator } from '../../i18n/translator';
 import type { ScreenProps } from '../../navigation/routes';
 import { ReminderProblemBanner } from '../../reminders/ReminderProblemBanner';
 import { useObservable } from '../../state/useObservable';
 import { useStore } from '../../store/hooks';
+import { sortNewestFirst } from '../../store/worksheetQueries';
 import { SearchButton } from '../../ui/fields/SearchField';
 import { Group, Stack } from '../../ui/layout';
 import { Row } from '../../ui/Row';
@@ -17,9 +19,9 @@ import { groupDates } from '../dates/groupDates';
 import { HibernationNotice } from '../dates/HibernationNotice';
 import { ReportCard } from '../reports/ReportCard';
 import { AdBanner } from './AdBanner';
-import { ChecklistInProgress } from './ChecklistInProgress';
 import { FirstDateCard, NextDateCard } from './HomeCards';
 import { HomeTiles } from './HomeTiles';
+import { InProgressRows } from './InProgressRows';
 
 const MAX_PASSED_ROW_COUNT = 2;
 const MAX_UPCOMING_ROW_COUNT = 2;
@@ -30,9 +32,14 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
   const today = useToday();
   const trackedDates = useObservable(store.trackedDates);
   const { nextReportDate } = useObservable(store.reportSchedule);
-  const hasTicks = useObservable(store.checklistTicks).length > 0;
+  const ticks = useObservable(store.checklistTicks);
+  const worksheets = useObservable(store.worksheets);
   const { passed, soon, later } = useMemo(() => groupDates(trackedDates, today), [trackedDates, today]);
 
+  const isReportDue = nextReportDate !== null && nextReportDate <= today;
+  const dueWorksheet = isReportDue
+    ? sortNewestFirst(worksheets).find((worksheet) => isPeriodOfReport(worksheet, nextReportDate))
+    : undefined;
   const upcoming = [...soon, ...later];
   const leadingDate = nextReportDate === null ? (upcoming[0] ?? passed[0]) : undefined;
   const isTracking = nextReportDate !== null || leadingDate !== undefined;
@@ -76,7 +83,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
           <HibernationNotice />
         </>
       )}
-      {hasTicks && <ChecklistInProgress />}
+      {(dueWorksheet || ticks.length > 0) && <InProgressRows worksheet={dueWorksheet} ticks={ticks} />}
       <HomeTiles />
       <Text variant="caption" color="textMuted" isCentered>
         {t('app.independence')}

@@ -12,6 +12,7 @@ import { Chip, ChipGroup } from '../../ui/Chip';
 import { SearchField } from '../../ui/fields/SearchField';
 import { GroupedList } from '../../ui/GroupedList';
 import { ScreenFrame } from '../../ui/Screen';
+import { useTheme } from '../../ui/theme';
 
 /** Keeps the services of `lifeEventId`, led by those for which it is the main life event. */
 function filterByLifeEvent(services: Service[], lifeEventId: LifeEventId, isRanked: boolean): Service[] {
@@ -24,6 +25,7 @@ function filterByLifeEvent(services: Service[], lifeEventId: LifeEventId, isRank
 
 export function ServicesScreen(): ReactElement {
   const { t, language } = useTranslator();
+  const { isTextLarge } = useTheme();
   const { services, lifeEvents } = useCatalog();
   const [query, setQuery] = useState('');
   const [lifeEventId, setLifeEventId] = useState<LifeEventId | null>(null);
@@ -49,19 +51,23 @@ export function ServicesScreen(): ReactElement {
     setLifeEventId(null);
   }
 
+  // With large text the chips would fill the screen, and hide the results of a search.
+  const areChipsShown = !isTextLarge || results === null || lifeEventId !== null;
   const header = (
     <>
-      <ChipGroup label={t('services.lifeEvents')}>
-        {lifeEvents.map(({ id, name }) => (
-          <Chip
-            key={id}
-            role="checkbox"
-            label={name[language]}
-            isSelected={id === lifeEventId}
-            onPress={() => setLifeEventId(id === lifeEventId ? null : id)}
-          />
-        ))}
-      </ChipGroup>
+      {areChipsShown && (
+        <ChipGroup label={t('services.lifeEvents')}>
+          {lifeEvents.map(({ id, name }) => (
+            <Chip
+              key={id}
+              role="checkbox"
+              label={name[language]}
+              isSelected={id === lifeEventId}
+              onPress={() => setLifeEventId(id === lifeEventId ? null : id)}
+            />
+          ))}
+        </ChipGroup>
+      )}
       {hiddenCount > 0 && (
         <Banner
           tone="primary"

@@ -1,5 +1,4 @@
 import { type ReactElement, useMemo } from 'react';
-import { useNavigation } from '@react-navigation/native';
 import { useToday } from '../../adapters/useClock';
 import { useTranslator } from '../../i18n/translator';
 import type { ScreenProps } from '../../navigation/routes';
@@ -10,26 +9,8 @@ import { sortNewestFirst } from '../../store/worksheetQueries';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { GroupedList } from '../../ui/GroupedList';
-import { Row } from '../../ui/Row';
 import { ScreenFrame } from '../../ui/Screen';
-import { useAnswerProgress } from './useAnswerProgress';
-
-function WorksheetRow({ worksheet }: { worksheet: Worksheet }): ReactElement {
-  const { t, formatPeriod } = useTranslator();
-  const navigation = useNavigation();
-  const today = useToday();
-  const progress = t('worksheets.progress', useAnswerProgress(worksheet.id));
-  const isDone = worksheet.status === 'done';
-  return (
-    <Row
-      icon={isDone ? 'circle-check' : 'clipboard-list'}
-      tone={isDone ? 'other' : 'primary'}
-      title={formatPeriod(worksheet, today)}
-      subtitle={`${t(`worksheets.statuses.${worksheet.status}`)} · ${progress}`}
-      onPress={() => navigation.navigate('Worksheet', { id: worksheet.id })}
-    />
-  );
-}
+import { WorksheetRow } from './WorksheetRow';
 
 export function WorksheetsScreen({ navigation }: ScreenProps<'Worksheets'>): ReactElement {
   const { t } = useTranslator();

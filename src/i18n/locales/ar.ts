@@ -115,6 +115,7 @@ export const ar: Messages = {
   home: {
     invitationTitle: 'أبقِ مواعيدك أمام عينيك',
     invitationMessage: 'أضف موعد تصريح أو تجديد أو تقرير تأمين العمل القادم. يصلك تذكير قبل كل موعد.',
+    worksheet: 'ورقة التحضير',
     nextDate: 'الموعد القادم',
   },
   search: {
@@ -324,6 +325,7 @@ export const ar: Messages = {
     noReminderChosen: 'لن يصلك أي تذكير بهذا الموعد.',
     addRenewal: 'ذكّرني أيضًا بأن أبدأ مبكرًا',
     renewalHint: 'هذا اقتراح منا، وليس موعدًا نهائيًا رسميًا.',
+    renewalNowHint: 'الموعد قريب، لذا نقترح أن تبدأ الآن.',
     saved: 'تم الحفظ في مواعيدي',
     savedWithRenewal: 'تم حفظ الموعدين في مواعيدي',
     deleted: 'تم حذف «\u2068{{title}}\u2069»',

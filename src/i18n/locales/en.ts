@@ -97,6 +97,7 @@ export const en = {
   home: {
     invitationTitle: 'Keep deadlines in view',
     invitationMessage: 'Add a permit, a renewal or your next EI report. Get a reminder before each one.',
+    worksheet: 'My worksheet',
     nextDate: 'Next date',
   },
   search: {
@@ -278,6 +279,7 @@ export const en = {
     noReminderChosen: 'You will get no reminder for this date.',
     addRenewal: 'Also remind me to start early',
     renewalHint: 'Our suggestion, not an official deadline.',
+    renewalNowHint: 'The date is close, so we suggest starting now.',
     saved: 'Saved to My dates',
     savedWithRenewal: 'Both dates saved to My dates',
     deleted: '“{{title}}” deleted',

@@ -107,11 +107,12 @@ export const es: Messages = {
     invitationTitle: 'Tenga sus plazos a la vista',
     invitationMessage:
       'Agregue un permiso, una renovación o su próximo reporte del seguro de empleo. Reciba un recordatorio antes de cada fecha.',
+    worksheet: 'Mi hoja de trabajo',
     nextDate: 'Próxima fecha',
   },
   search: {
     title: 'Buscar',
-    everything: 'Guías, servicios, términos',
+    everything: 'Buscar guías y servicios',
     busy: 'Buscando',
     clear: 'Borrar la búsqueda',
     clearAndRetry: 'Nueva búsqueda',
@@ -297,6 +298,7 @@ export const es: Messages = {
     noReminderChosen: 'No recibirá ningún recordatorio para esta fecha.',
     addRenewal: 'Recordarme también empezar con tiempo',
     renewalHint: 'Es nuestra sugerencia, no un plazo oficial.',
+    renewalNowHint: 'La fecha está cerca, así que le sugerimos empezar ya.',
     saved: 'Se guardó en Mis fechas',
     savedWithRenewal: 'Las dos se guardaron en Mis fechas',
     deleted: 'Se eliminó “{{title}}”',

@@ -108,11 +108,12 @@ export const fr: Messages = {
     invitationTitle: 'Gardez vos dates limites à l’œil',
     invitationMessage:
       'Ajoutez un permis, un renouvellement ou votre prochaine déclaration d’assurance-emploi. Recevez un rappel avant chaque date.',
+    worksheet: 'Ma feuille de travail',
     nextDate: 'Prochaine date',
   },
   search: {
     title: 'Recherche',
-    everything: 'Guides, services, termes',
+    everything: 'Chercher un guide, un service',
     busy: 'Recherche en cours',
     clear: 'Effacer la recherche',
     clearAndRetry: 'Nouvelle recherche',
@@ -298,6 +299,7 @@ export const fr: Messages = {
     noReminderChosen: 'Vous ne recevrez aucun rappel pour cette date.',
     addRenewal: 'Me rappeler aussi de commencer tôt',
     renewalHint: 'C’est notre suggestion, pas une date limite officielle.',
+    renewalNowHint: 'La date approche\u00A0: nous suggérons de commencer maintenant.',
     saved: 'Enregistrée dans Mes dates',
     savedWithRenewal: 'Les deux dates sont dans Mes dates',
     deleted: 'Date « {{title}} » supprimée',

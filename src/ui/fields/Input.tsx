@@ -3,7 +3,7 @@ import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { useTranslator } from '../../i18n/translator';
 import { useTextStyle } from '../Text';
 import { useTheme } from '../theme';
-import { MIN_TOUCH_TARGET, spacing } from '../tokens';
+import { MIN_TOUCH_TARGET } from '../tokens';
 
 /** The themed text input, without a box or a label. */
 export function Input({ style, ...props }: TextInputProps & { ref?: Ref<TextInput> }): ReactElement {
@@ -30,7 +30,6 @@ const styles = StyleSheet.create({
     flex: 1,
     minWidth: 0,
     minHeight: MIN_TOUCH_TARGET,
-    paddingHorizontal: 0,
-    paddingVertical: spacing.md,
+    padding: 0,
   },
 });

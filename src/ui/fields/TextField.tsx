@@ -51,4 +51,6 @@ export function TextField({
 }
 
 // A longer text scrolls inside the field, so the caret always fits above the keyboard.
-const styles = StyleSheet.create({ multiline: { maxHeight: 150, textAlignVertical: 'top' } });
+const styles = StyleSheet.create({
+  multiline: { maxHeight: 150, paddingVertical: 14, textAlignVertical: 'top' },
+});

@@ -5,7 +5,7 @@ import { GuideRow } from '../../../catalog/components/EntryRows';
 import { ChangesOftenNotice, SourceCard } from '../../../catalog/components/SourceCard';
 import { useOptionalCatalog } from '../../../catalog/hooks';
 import type { DateTemplate } from '../../../catalog/schema';
-import type { LocalDate } from '../../../domain/localDate';
+import { addDays, type LocalDate } from '../../../domain/localDate';
 import { useTranslator } from '../../../i18n/translator';
 import { Banner } from '../../../ui/Banner';
 import { DateField } from '../../../ui/fields/PickerField';
@@ -76,7 +76,11 @@ export function RenewalFields({ control }: DateFormProps): ReactElement | null {
           <DateField
             ref={ref}
             label={t('dates.fields.renewalDate')}
-            hint={t('dates.renewalHint')}
+            hint={t(
+              value === null && renewal.date === addDays(today, 1)
+                ? 'dates.renewalNowHint'
+                : 'dates.renewalHint',
+            )}
             value={renewal.date}
             onChange={onChange}
             error={fieldState.error?.message}
