@@ -31,6 +31,17 @@ body {
   zoom: var(--text-scale);
 }
 
+/* A native icon view does not shrink. */
+.phone svg {
+  flex-shrink: 0;
+}
+
+/* A native stack keeps the screens under the top one laid out, with their scroll positions. */
+.phone div[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 /* A phone shows no scroll bar at rest, and no focus ring inside a text field. */
 .phone * {
   scrollbar-width: none;

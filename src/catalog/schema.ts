@@ -40,6 +40,8 @@ const siteSchema = v.strictObject({ id, name: v.strictObject({ en: text, fr: tex
 const sourceSchema = v.strictObject({
   id,
   siteId: id,
+  /** Tells two pages of one site apart. */
+  title: v.optional(localizedText),
   urls: v.union([
     v.strictObject({ en: text, fr: v.nullable(text) }),
     v.strictObject({ en: v.null(), fr: text }),

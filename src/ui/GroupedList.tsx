@@ -1,11 +1,15 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, useEffect, useMemo, useRef } from 'react';
+import { type ReactElement, type ReactNode, useCallback, useEffect, useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Divider } from './layout';
 import { useContentColumnStyle } from './Screen';
 import { Text } from './Text';
 import { useTheme } from './theme';
 import { radius, spacing } from './tokens';
+
+interface ListItem {
+  id: string;
+  kind?: string;
+}
 
 export interface ListGroup<Item> {
   heading?: string;
@@ -16,7 +20,7 @@ type Cell<Item> = { key: string } & (
   { type: 'heading'; heading: string } | { type: 'item'; item: Item; isFirst: boolean; isLast: boolean }
 );
 
-function toCells<Item extends { id: string }>(groups: ListGroup<Item>[]): Cell<Item>[] {
+function toCells<Item extends ListItem>(groups: ListGroup<Item>[]): Cell<Item>[] {
   return groups.flatMap(({ heading = '', items }): Cell<Item>[] => {
     const itemCells = items.map((item, index): Cell<Item> => ({
       key: `${heading}/${item.id}`,
@@ -33,20 +37,58 @@ function toCells<Item extends { id: string }>(groups: ListGroup<Item>[]): Cell<I
 
 interface GroupedListProps<Item> {
   groups: ListGroup<Item>[];
+  /** Every visible row renders again when this changes, so keep it stable. */
   renderItem: (item: Item) => ReactElement;
   header?: ReactNode;
   footer?: ReactNode;
   /** Shown when no group has an item. */
   emptyContent?: ReactNode;
   /** The list returns to its top when this changes. */
-  scrollResetKey?: string;
+  scrollResetKey?: unknown;
 }
 
 // By default FlashList keeps the first visible row in place, which would hide rows inserted above it.
 const SCROLL_ANCHORING = { disabled: true };
 
+// The default of 2 takes several layout passes to fill the first screen.
+const FIRST_DRAW = { initialDrawBatchSize: 8 };
+
+function CellView<Item>({
+  cell,
+  renderItem,
+}: { cell: Cell<Item> } & Pick<GroupedListProps<Item>, 'renderItem'>): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <View style={useContentColumnStyle()}>
+      {cell.type === 'heading' ? (
+        <Text variant="heading" isHeading style={styles.heading}>
+          {cell.heading}
+        </Text>
+      ) : (
+        <View
+          style={[
+            styles.item,
+            cell.isFirst && styles.firstItem,
+            cell.isLast && styles.lastItem,
+            { backgroundColor: colors.surface, borderColor: colors.divider },
+          ]}
+        >
+          {renderItem(cell.item)}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const getCellKey = ({ key }: { key: string }): string => key;
+
+/** A cell is recycled only for an item of the same kind, whose component it can keep. */
+function getCellType(cell: Cell<ListItem>): string {
+  return cell.type === 'item' ? (cell.item.kind ?? cell.type) : cell.type;
+}
+
 /** A recycling list that draws each group as a card under its heading. */
-export function GroupedList<Item extends { id: string }>({
+export function GroupedList<Item extends ListItem>({
   groups,
   renderItem,
   header,
@@ -54,48 +96,32 @@ export function GroupedList<Item extends { id: string }>({
   emptyContent,
   scrollResetKey,
 }: GroupedListProps<Item>): ReactElement {
-  const { colors } = useTheme();
   const columnStyle = useContentColumnStyle();
   const cells = useMemo(() => toCells(groups), [groups]);
   const listRef = useRef<FlashListRef<Cell<Item>>>(null);
+  const renderCell = useCallback(
+    ({ item }: { item: Cell<Item> }) => <CellView cell={item} renderItem={renderItem} />,
+    [renderItem],
+  );
 
-  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [scrollResetKey]);
-
-  function renderCell(cell: Cell<Item>): ReactElement {
-    if (cell.type === 'heading') {
-      return (
-        <Text variant="heading" isHeading style={styles.heading}>
-          {cell.heading}
-        </Text>
-      );
-    }
-    return (
-      <View
-        style={[
-          styles.item,
-          cell.isFirst && styles.firstItem,
-          cell.isLast && styles.lastItem,
-          { backgroundColor: colors.surface },
-        ]}
-      >
-        {!cell.isFirst && <Divider />}
-        {renderItem(cell.item)}
-      </View>
-    );
-  }
+  useEffect(() => {
+    const list = listRef.current;
+    if (list && list.getAbsoluteLastScrollOffset() > 0) list.scrollToOffset({ offset: 0, animated: false });
+  }, [scrollResetKey]);
 
   return (
     <FlashList
       ref={listRef}
       data={cells}
-      keyExtractor={(cell) => cell.key}
-      getItemType={(cell) => cell.type}
-      renderItem={({ item: cell }) => <View style={columnStyle}>{renderCell(cell)}</View>}
+      keyExtractor={getCellKey}
+      getItemType={getCellType}
+      renderItem={renderCell}
       ListHeaderComponent={<View style={[columnStyle, styles.header]}>{header}</View>}
-      ListFooterComponent={<View style={columnStyle}>{footer}</View>}
+      ListFooterComponent={footer ? <View style={columnStyle}>{footer}</View> : null}
       ListEmptyComponent={<View style={columnStyle}>{emptyContent}</View>}
       contentContainerStyle={styles.content}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
+      overrideProps={FIRST_DRAW}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
     />
@@ -106,8 +132,8 @@ const styles = StyleSheet.create({
   content: { paddingBottom: spacing.sm },
   header: { gap: spacing.sm, paddingVertical: spacing.xs },
   heading: { paddingVertical: spacing.sm },
-  item: { overflow: 'hidden' },
-  firstItem: { borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
+  item: { overflow: 'hidden', borderTopWidth: 1 },
+  firstItem: { borderTopWidth: 0, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
   lastItem: {
     borderBottomLeftRadius: radius.card,
     borderBottomRightRadius: radius.card,

@@ -19,12 +19,8 @@ export const Icon = memo(function Icon({ name, color = 'textMuted', size = 20 }:
   const { direction } = useTranslator();
   const LucideIcon = icons[name];
   const isMirrored = direction === 'rtl' && POINTING_ICONS.includes(name);
-
-  return (
-    <View aria-hidden style={isMirrored && styles.mirrored}>
-      <LucideIcon color={colors[color]} size={size} />
-    </View>
-  );
+  const icon = <LucideIcon color={colors[color]} size={size} />;
+  return isMirrored ? <View style={styles.mirrored}>{icon}</View> : icon;
 });
 
 interface IconBadgeProps {

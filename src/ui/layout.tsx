@@ -37,7 +37,7 @@ export function Card({ children, style }: PropsWithChildren<{ style?: StyleProp<
   return <View style={[styles.card, { backgroundColor: colors.surface }, style]}>{children}</View>;
 }
 
-export function Divider(): ReactElement {
+function Divider(): ReactElement {
   const { colors } = useTheme();
   return <View style={[styles.divider, { backgroundColor: colors.divider }]} />;
 }

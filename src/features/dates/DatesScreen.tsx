@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo, useState } from 'react';
+import { memo, type ReactElement, useMemo, useState } from 'react';
 import { useToday } from '../../adapters/useClock';
 import { DATE_CATEGORIES, type DateCategory } from '../../domain/trackedDate';
 import { useTranslator } from '../../i18n/translator';
@@ -15,7 +15,7 @@ import { ScreenHeader } from '../../ui/ScreenHeader';
 import { SwipeToDelete } from '../../ui/SwipeToDelete';
 import { useShareCalendar } from './calendar/useShareCalendar';
 import { DateRow } from './DateRow';
-import { DATE_GROUPS, groupDates } from './groupDates';
+import { DATE_GROUPS, type DateEntry, groupDates } from './groupDates';
 import { HibernationNotice } from './HibernationNotice';
 import { TemplateChips } from './TemplateChips';
 import { useDeleteDate } from './useDeleteDate';
@@ -30,11 +30,23 @@ const COMMON_TEMPLATE_IDS = [
   'letter-deadline',
 ];
 
+const SwipeableDateRow = memo(function SwipeableDateRow(entry: DateEntry): ReactElement {
+  const deleteDate = useDeleteDate();
+  const handleDelete = (): void => deleteDate(entry.trackedDate);
+  return (
+    <SwipeToDelete key={entry.id} testID={`swipe-${entry.trackedDate.title}`} onDelete={handleDelete}>
+      {(isSwiped) => <DateRow entry={entry} isDisabled={isSwiped} onDelete={handleDelete} />}
+    </SwipeToDelete>
+  );
+});
+
+// An entry is rebuilt on every edit while its fields stay the same, so the row is memoized on the fields.
+const renderEntry = (entry: DateEntry): ReactElement => <SwipeableDateRow {...entry} />;
+
 function DateList(): ReactElement {
   const { t } = useTranslator();
   const today = useToday();
   const trackedDates = useObservable(useStore().trackedDates);
-  const deleteDate = useDeleteDate();
   const [filter, setFilter] = useState<DateCategory | 'all'>('all');
 
   const groups = useMemo(() => {
@@ -68,17 +80,7 @@ function DateList(): ReactElement {
           <Button variant="tonal" label={t('dates.showAll')} onPress={() => setFilter('all')} />
         </EmptyState>
       }
-      renderItem={(entry) => (
-        <SwipeToDelete
-          key={entry.id}
-          testID={`swipe-${entry.trackedDate.title}`}
-          onDelete={() => deleteDate(entry.trackedDate)}
-        >
-          {(isSwiped) => (
-            <DateRow entry={entry} isDisabled={isSwiped} onDelete={() => deleteDate(entry.trackedDate)} />
-          )}
-        </SwipeToDelete>
-      )}
+      renderItem={renderEntry}
     />
   );
 }

@@ -22,6 +22,8 @@ function groupByInitial(terms: GlossaryTerm[]): ListGroup<{ id: string }>[] {
   }));
 }
 
+const renderTerm = ({ id }: { id: string }): ReactElement => <TermRow id={id} />;
+
 export function GlossaryScreen(): ReactElement {
   const { t } = useTranslator();
   const { glossary } = useCatalog();
@@ -47,9 +49,9 @@ export function GlossaryScreen(): ReactElement {
       />
       <GroupedList
         groups={groups}
-        scrollResetKey={query}
+        scrollResetKey={results}
         header={results ? <ResultCount count={results.length} /> : introduction}
-        renderItem={({ id }) => <TermRow id={id} />}
+        renderItem={renderTerm}
         emptyContent={<NoResults clearLabel={t('search.clearAndRetry')} onClear={() => setQuery('')} />}
       />
     </ScreenFrame>

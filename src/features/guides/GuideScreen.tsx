@@ -18,7 +18,7 @@ import { ScreenHeader } from '../../ui/ScreenHeader';
 import { GuideSectionView } from './GuideSectionView';
 import { useReadAloud } from './useReadAloud';
 
-const FIRST_SCREEN_SECTION_COUNT = 2;
+const FIRST_SCREEN_SECTION_COUNT = 1;
 
 export function GuideScreen({ route }: ScreenProps<'Guide'>): ReactElement {
   const { t, language } = useTranslator();

@@ -15,6 +15,8 @@ import { ScreenHeader } from '../../ui/ScreenHeader';
 
 const FILTERS = ['all', ...GUIDE_TOPICS] as const;
 
+const renderGuide = ({ id }: Guide): ReactElement => <GuideRow id={id} />;
+
 export function GuidesScreen({ navigation }: ScreenProps<'Guides'>): ReactElement {
   const { t } = useTranslator();
   const { guides } = useCatalog();
@@ -42,7 +44,7 @@ export function GuidesScreen({ navigation }: ScreenProps<'Guides'>): ReactElemen
       </ScreenHeader>
       <GroupedList
         groups={groups}
-        renderItem={({ id }) => <GuideRow id={id} />}
+        renderItem={renderGuide}
         header={
           <>
             <Group>

@@ -23,6 +23,8 @@ function filterByLifeEvent(services: Service[], lifeEventId: LifeEventId, isRank
   );
 }
 
+const renderService = ({ id }: Service): ReactElement => <ServiceRow id={id} />;
+
 export function ServicesScreen(): ReactElement {
   const { t, language } = useTranslator();
   const { isTextLarge } = useTheme();
@@ -89,9 +91,9 @@ export function ServicesScreen(): ReactElement {
       />
       <GroupedList
         groups={groups}
-        scrollResetKey={query}
+        scrollResetKey={results}
         header={header}
-        renderItem={({ id }) => <ServiceRow id={id} />}
+        renderItem={renderService}
         emptyContent={
           hiddenCount === 0 && <NoResults clearLabel={t('services.clearFilters')} onClear={clearFilters} />
         }

@@ -22,7 +22,7 @@ import { createDraftTracker, type DraftTracker, DraftTrackerContext } from './dr
 import { QuestionCard } from './QuestionCard';
 import { useAnswerProgress } from './useAnswerProgress';
 
-const FIRST_SCREEN_QUESTION_COUNT = 3;
+const FIRST_SCREEN_QUESTION_COUNT = 2;
 
 const SAVE_INDICATORS = {
   saved: { icon: 'check', color: 'textMuted' },

@@ -12,6 +12,8 @@ import { GroupedList } from '../../ui/GroupedList';
 import { ScreenFrame } from '../../ui/Screen';
 import { WorksheetRow } from './WorksheetRow';
 
+const renderWorksheet = (worksheet: Worksheet): ReactElement => <WorksheetRow worksheet={worksheet} />;
+
 export function WorksheetsScreen({ navigation }: ScreenProps<'Worksheets'>): ReactElement {
   const { t } = useTranslator();
   const today = useToday();
@@ -35,7 +37,7 @@ export function WorksheetsScreen({ navigation }: ScreenProps<'Worksheets'>): Rea
     >
       <GroupedList
         groups={groups}
-        renderItem={(worksheet) => <WorksheetRow worksheet={worksheet} />}
+        renderItem={renderWorksheet}
         emptyContent={
           <EmptyState
             icon="clipboard-list"

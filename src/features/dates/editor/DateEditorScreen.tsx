@@ -5,6 +5,7 @@ import { useTranslator } from '../../../i18n/translator';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useStore } from '../../../store/hooks';
 import { Button, IconButton } from '../../../ui/Button';
+import { Deferred } from '../../../ui/Deferred';
 import { Screen } from '../../../ui/Screen';
 import { ScreenHeader } from '../../../ui/ScreenHeader';
 import { useCloseScreen } from '../../../ui/useCloseScreen';
@@ -66,17 +67,19 @@ export function DateEditorScreen({ navigation, route }: ScreenProps<'DateEditor'
       <DateAndTimeFields control={control} />
       <RenewalFields control={control} />
       <ReminderFields control={control} />
-      <RepeatField control={control} />
-      <CategoryField control={control} />
-      <NoteField control={control} noteCipher={trackedDate?.noteCipher ?? ''} />
-      {trackedDate && (
-        <DateActions
-          control={control}
-          dateId={trackedDate.id}
-          onDuplicate={() => navigation.replace('DateEditor', { duplicateOfId: trackedDate.id })}
-        />
-      )}
-      <TemplateSources control={control} />
+      <Deferred>
+        <RepeatField control={control} />
+        <CategoryField control={control} />
+        <NoteField control={control} noteCipher={trackedDate?.noteCipher ?? ''} />
+        {trackedDate && (
+          <DateActions
+            control={control}
+            dateId={trackedDate.id}
+            onDuplicate={() => navigation.replace('DateEditor', { duplicateOfId: trackedDate.id })}
+          />
+        )}
+        <TemplateSources control={control} />
+      </Deferred>
     </Screen>
   );
 }
