@@ -190,6 +190,20 @@ describe('sources', () => {
     expect(urls.filter((url) => !allowedHosts.includes(getHost(url)))).toEqual([]);
   });
 
+  test('every source cited with another of its site in one guide section has a title', () => {
+    const untitledSources = catalog.guides
+      .flatMap(({ sections }) => sections)
+      .flatMap(({ sourceIds }) => {
+        const citedSources = catalog.sources.filter(({ id }) => sourceIds.includes(id));
+        return citedSources.filter((source) =>
+          citedSources.some(({ id, siteId }) => id !== source.id && siteId === source.siteId),
+        );
+      })
+      .filter(({ title }) => title === undefined);
+
+    expect(listIds(untitledSources)).toEqual([]);
+  });
+
   test('every source has a provenance record', () => {
     expect(listIds(catalog.sources).filter((id) => !(id in provenance.sources))).toEqual([]);
   });
