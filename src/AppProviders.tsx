@@ -32,7 +32,7 @@ export function AppProviders({
   const translator = useObservable(services.translator);
   const isDark = useColorScheme() === 'dark';
   const { width, fontScale } = services.adapters.layout.useWindowMetrics();
-  const theme = useMemo(() => createTheme(isDark, width / fontScale), [isDark, width, fontScale]);
+  const theme = useMemo(() => createTheme(isDark, width, fontScale), [isDark, width, fontScale]);
 
   return (
     <AdaptersContext value={services.adapters}>

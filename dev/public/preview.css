@@ -52,6 +52,11 @@ body {
   outline: none;
 }
 
+/* A native input leaves room for Arabic descenders. */
+[lang='ar'] .phone :is(input, textarea) {
+  line-height: 1.75;
+}
+
 /* A native multi-line input grows with its text. */
 .phone textarea {
   field-sizing: content;

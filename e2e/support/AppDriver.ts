@@ -96,6 +96,7 @@ export class AppDriver {
 
   async search(query: string): Promise<void> {
     await this.page.getByRole('searchbox').fill(query);
+    await expect(this.page.getByRole('progressbar', { name: this.t('search.busy') })).toBeHidden();
   }
 
   /** Counts three taps, as on a phone: the field, the day and OK. */

@@ -1,4 +1,4 @@
-import { isolateLeftToRight, markRightToLeft } from './bidi';
+import { isolateLeftToRight, toRightToLeftParagraph } from './bidi';
 
 test('isolates a phone number in right-to-left text', () => {
   expect(isolateLeftToRight('1-800-206-7218', 'rtl')).toBe('\u20661-800-206-7218\u2069');
@@ -9,9 +9,20 @@ test('adds no mark in left-to-right text', () => {
 });
 
 test('marks an Arabic paragraph that starts with a Latin word', () => {
-  expect(markRightToLeft('PSTQ برنامج')).toBe('\u200FPSTQ برنامج');
+  expect(toRightToLeftParagraph('PSTQ برنامج')).toBe('\u200FPSTQ برنامج');
 });
 
 test('leaves a paragraph that starts with an Arabic letter unmarked', () => {
-  expect(markRightToLeft('برنامج PSTQ')).toBe('برنامج PSTQ');
+  expect(toRightToLeftParagraph('برنامج PSTQ')).toBe('برنامج PSTQ');
+});
+
+test.each([
+  ['خط 9-8-8', 'خط \u20669-8-8\u2069'],
+  ['المادة 152(1.2)', 'المادة \u2066152(1.2)\u2069'],
+])('isolates the compound number in %s', (text, expected) => {
+  expect(toRightToLeftParagraph(text)).toBe(expected);
+});
+
+test('does not isolate a number twice', () => {
+  expect(toRightToLeftParagraph('خط \u20669-8-8\u2069')).toBe('خط \u20669-8-8\u2069');
 });

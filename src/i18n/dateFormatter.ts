@@ -100,7 +100,8 @@ export function createDateFormatter(language: Language, t: TFunction): DateForma
     const isMonthFirst = patterns.short.startsWith('M');
     const start = formatDate(periodStart, isOneMonth && !isMonthFirst ? 'd' : patterns.short);
     const end = formatDate(periodEnd, isOneMonth && isMonthFirst ? 'd' : patterns.short);
-    return `${start} – ${end}${year}`;
+    // In Arabic a dash between two numbers leaves their order unclear.
+    return language === 'ar' ? `من ${start} إلى ${end}${year}` : `${start} – ${end}${year}`;
   }
 
   // Larger units round down, so that a deadline never looks further away than it is.

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslator } from '../i18n/translator';
 import { useObservable } from '../state/useObservable';
 import { Banner } from '../ui/Banner';
+import { Notice } from '../ui/layout';
 import { useCopyText } from '../ui/useCopyText';
 import { useLinkOpener } from './linkOpener';
 
@@ -21,15 +22,17 @@ export function LinkProblemBanner(): ReactElement | null {
       label: t(problem.kind === 'noDialer' ? 'links.copyNumber' : 'links.copyLink'),
       onPress: () => copyText(problem.target),
     },
-    { label: t('common.close'), onPress: linkOpener.dismissProblem },
   ];
   return (
-    <Banner
-      tone="warning"
-      icon={isOffline ? 'wifi-off' : undefined}
-      message={t(`links.${problem.kind}`)}
-      actions={actions}
-      isAnnounced
-    />
+    <Notice>
+      <Banner
+        tone="warning"
+        icon={isOffline ? 'wifi-off' : undefined}
+        message={t(`links.${problem.kind}`)}
+        actions={actions}
+        onDismiss={linkOpener.dismissProblem}
+        isAnnounced
+      />
+    </Notice>
   );
 }

@@ -9,7 +9,9 @@ import { ValueRow } from '../ui/Row';
 import { SheetScreen } from '../ui/SheetScreen';
 import { Text } from '../ui/Text';
 
-const HOURS = Array.from({ length: 24 }, (_, hour) => hour);
+// Morning first, so that the likely hours are in sight without scrolling.
+const FIRST_HOUR = 6;
+const HOURS = Array.from({ length: 24 }, (_, index) => (FIRST_HOUR + index) % 24);
 
 export function ReminderHourRow(): ReactElement {
   const { t, formatTime } = useTranslator();
@@ -46,6 +48,7 @@ export function ReminderHourSheet(): ReactElement {
       </Text>
       <ChipChoice
         label={t('reminders.hour')}
+        isGrid
         options={HOURS}
         value={reminderHour}
         getOptionLabel={(hour) => formatTime(hourToLocalTime(hour))}

@@ -1,9 +1,8 @@
 import { useToday } from '../adapters/useClock';
 import { toLocalDate, toLocalTime } from '../domain/localDate';
 import { useTranslator } from '../i18n/translator';
-import { useObservable } from '../state/useObservable';
-import { useReminders } from './hooks';
 import type { Trigger } from './triggerTimes';
+import { useReminderDelivery } from './useReminderDelivery';
 
 /** Describes the next reminder. It promises none while the system would not show it. */
 export function useNextReminderLabel(trigger: Trigger | undefined): {
@@ -12,10 +11,9 @@ export function useNextReminderLabel(trigger: Trigger | undefined): {
 } {
   const { t, formatLongDate, formatTime } = useTranslator();
   const today = useToday();
-  const permissionStatus = useObservable(useReminders().permissionStatus);
+  const delivery = useReminderDelivery();
   if (!trigger) return { icon: 'bell-off', label: t('reminders.noneAhead') };
-  if (permissionStatus !== 'granted' && permissionStatus !== 'unknown')
-    return { icon: 'bell-off', label: t('reminders.off') };
+  if (delivery !== 'working') return { icon: 'bell-off', label: t(`reminders.${delivery}`) };
   const instant = new Date(trigger.triggerAt);
   return {
     icon: 'bell',

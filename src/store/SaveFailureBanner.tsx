@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslator } from '../i18n/translator';
 import { useObservable } from '../state/useObservable';
 import { Banner } from '../ui/Banner';
+import { Notice } from '../ui/layout';
 import { useStore } from './hooks';
 
 export function SaveFailureBanner(): ReactElement | null {
@@ -9,12 +10,14 @@ export function SaveFailureBanner(): ReactElement | null {
   const { persistence } = useStore();
   if (useObservable(persistence.saveStatus) !== 'failed') return null;
   return (
-    <Banner
-      tone="danger"
-      title={t('saving.failed')}
-      message={t('saving.failedMessage')}
-      actions={[{ label: t('common.tryAgain'), onPress: () => void persistence.flush() }]}
-      isAnnounced
-    />
+    <Notice>
+      <Banner
+        tone="danger"
+        title={t('saving.failed')}
+        message={t('saving.failedMessage')}
+        actions={[{ label: t('common.tryAgain'), onPress: () => void persistence.flush() }]}
+        isAnnounced
+      />
+    </Notice>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { InlineButton } from './Button';
+import { useTranslator } from '../i18n/translator';
+import { IconButton, InlineButton } from './Button';
 import { Icon } from './Icon';
 import type { IconName } from './icons';
 import { Wrap } from './layout';
@@ -24,6 +25,8 @@ interface BannerProps {
   actions?: BannerAction[];
   /** For a banner that appears in answer to something that the user did. */
   isAnnounced?: boolean;
+  /** Adds a close button. */
+  onDismiss?: () => void;
 }
 
 export function Banner({
@@ -33,8 +36,10 @@ export function Banner({
   icon = DEFAULT_ICONS[tone],
   actions = [],
   isAnnounced,
+  onDismiss,
 }: BannerProps): ReactElement {
   const { colors, isTextLarge } = useTheme();
+  const { t } = useTranslator();
   useAnnouncement(isAnnounced ? message : undefined);
 
   return (
@@ -61,6 +66,11 @@ export function Banner({
           ))}
         </Wrap>
       </View>
+      {onDismiss && (
+        <View style={styles.dismiss}>
+          <IconButton icon="x" color={tone} label={t('common.close')} onPress={onDismiss} />
+        </View>
+      )}
     </View>
   );
 }
@@ -74,5 +84,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
   },
   withActions: { paddingBottom: 0 },
+  dismiss: { margin: -spacing.md, marginStart: -spacing.sm },
   texts: { flex: 1 },
 });

@@ -4,7 +4,7 @@ import { Icon } from './Icon';
 import type { IconName } from './icons';
 import { Text } from './Text';
 import { useTheme } from './theme';
-import { type ColorName, radius, spacing } from './tokens';
+import { type ColorName, MIN_TOUCH_TARGET, radius, spacing } from './tokens';
 import { Touchable } from './Touchable';
 
 const VARIANTS = {
@@ -15,6 +15,7 @@ const VARIANTS = {
   disabled: { background: 'surfaceMuted', content: 'textMuted' },
   text: { background: null, content: 'primary' },
   dangerText: { background: null, content: 'danger' },
+  heroTonal: { background: 'heroTrack', content: 'onHero' },
   heroText: { background: null, content: 'onHero' },
 } satisfies Record<string, { background: ColorName | null; content: ColorName }>;
 
@@ -23,10 +24,18 @@ interface ButtonProps {
   onPress: () => void;
   variant?: Exclude<keyof typeof VARIANTS, 'disabled'>;
   icon?: IconName;
+  isCompact?: boolean;
   isDisabled?: boolean;
 }
 
-export function Button({ label, onPress, variant = 'filled', icon, isDisabled }: ButtonProps): ReactElement {
+export function Button({
+  label,
+  onPress,
+  variant = 'filled',
+  icon,
+  isCompact,
+  isDisabled,
+}: ButtonProps): ReactElement {
   const { colors, isTextLarge } = useTheme();
   const { background, content } = VARIANTS[isDisabled ? 'disabled' : variant];
 
@@ -35,10 +44,14 @@ export function Button({ label, onPress, variant = 'filled', icon, isDisabled }:
       label={label}
       onPress={onPress}
       disabled={isDisabled}
-      style={[styles.button, background && [styles.container, { backgroundColor: colors[background] }]]}
+      style={[
+        styles.button,
+        background && [styles.container, { backgroundColor: colors[background] }],
+        isCompact && styles.compact,
+      ]}
     >
-      {icon && !isTextLarge && <Icon name={icon} color={content} />}
-      <Text variant="bodyStrong" color={content} isCentered>
+      {icon && !isTextLarge && <Icon name={icon} color={content} size={isCompact ? 18 : 20} />}
+      <Text variant={isCompact ? 'secondaryStrong' : 'bodyStrong'} color={content} isCentered>
         {label}
       </Text>
     </Touchable>
@@ -62,6 +75,8 @@ export function IconButton({ icon, label, onPress, color = 'textMuted' }: IconBu
 
 interface InlineButtonProps {
   label: string;
+  /** For a button whose `label` alone does not tell it from another. */
+  accessibleName?: string;
   onPress: () => void;
   color?: ColorName;
   variant?: 'secondaryStrong' | 'caption';
@@ -71,13 +86,14 @@ interface InlineButtonProps {
 /** A text-only action inside a banner or a card. */
 export function InlineButton({
   label,
+  accessibleName = label,
   onPress,
   color = 'primary',
   variant = 'secondaryStrong',
   isUnderlined,
 }: InlineButtonProps): ReactElement {
   return (
-    <Touchable label={label} onPress={onPress} style={styles.inlineButton}>
+    <Touchable label={accessibleName} onPress={onPress} style={styles.inlineButton}>
       <Text variant={variant} color={color} style={isUnderlined && styles.underlined}>
         {label}
       </Text>
@@ -100,7 +116,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
   },
+  compact: { minHeight: MIN_TOUCH_TARGET, gap: 6, paddingHorizontal: spacing.sm },
   iconButton: { alignItems: 'center', justifyContent: 'center' },
-  inlineButton: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },
+  inlineButton: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.sm, maxWidth: '100%' },
   underlined: { textDecorationLine: 'underline' },
 });

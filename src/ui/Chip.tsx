@@ -11,10 +11,18 @@ interface ChipProps {
   onPress: () => void;
   role?: 'button' | 'radio' | 'checkbox';
   isSelected?: boolean;
+  /** Makes the chips of a group equal in width. */
+  isGridCell?: boolean;
 }
 
-export function Chip({ label, onPress, role = 'button', isSelected = false }: ChipProps): ReactElement {
-  const { colors } = useTheme();
+export function Chip({
+  label,
+  onPress,
+  role = 'button',
+  isSelected = false,
+  isGridCell,
+}: ChipProps): ReactElement {
+  const { colors, isTextLarge } = useTheme();
   const colorStyle = isSelected
     ? { backgroundColor: colors.primary, borderColor: colors.primary }
     : { backgroundColor: colors.surface, borderColor: colors.divider };
@@ -25,9 +33,9 @@ export function Chip({ label, onPress, role = 'button', isSelected = false }: Ch
       role={role}
       aria-checked={role === 'button' ? undefined : isSelected}
       onPress={onPress}
-      style={styles.target}
+      style={[styles.target, isGridCell && styles.gridCell, isGridCell && isTextLarge && styles.fullWidth]}
     >
-      <View style={[styles.chip, colorStyle]}>
+      <View style={[styles.chip, isGridCell && styles.narrowPadding, colorStyle]}>
         {isSelected && <Icon name="check" color="onPrimary" size={16} />}
         <Text variant="secondary" color={isSelected ? 'onPrimary' : 'text'}>
           {label}
@@ -51,6 +59,7 @@ export function ChipGroup({
 }
 
 export interface ChipChoiceProps<Value> {
+  isGrid?: boolean;
   label: string;
   options: readonly Value[];
   value: Value;
@@ -65,6 +74,7 @@ export function ChipChoice<Value extends string | number>({
   value,
   getOptionLabel,
   onChange,
+  isGrid,
 }: ChipChoiceProps<Value>): ReactElement {
   return (
     <ChipGroup label={label} role="radiogroup">
@@ -72,6 +82,7 @@ export function ChipChoice<Value extends string | number>({
         <Chip
           key={option}
           role="radio"
+          isGridCell={isGrid}
           label={getOptionLabel(option)}
           isSelected={option === value}
           onPress={() => onChange(option)}
@@ -84,6 +95,9 @@ export function ChipChoice<Value extends string | number>({
 const styles = StyleSheet.create({
   group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   target: { justifyContent: 'center', paddingVertical: spacing.xs, maxWidth: '100%' },
+  gridCell: { flexBasis: '30%', flexGrow: 1 },
+  fullWidth: { flexBasis: '100%' },
+  narrowPadding: { paddingHorizontal: spacing.xs },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -44,13 +44,14 @@ export function EmptyState({
       <Text color="textMuted" isCentered>
         {message}
       </Text>
-      {children}
+      {children ? <View style={styles.extra}>{children}</View> : null}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   emptyState: { gap: spacing.sm, paddingTop: spacing.xxl, paddingBottom: spacing.sm },
+  extra: { marginTop: spacing.sm },
   disc: {
     width: 164,
     height: 164,

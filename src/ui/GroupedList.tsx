@@ -1,5 +1,13 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, useCallback, useEffect, useMemo, useRef } from 'react';
+import {
+  type ReactElement,
+  type ReactNode,
+  useCallback,
+  useDeferredValue,
+  useEffect,
+  useMemo,
+  useRef,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useContentColumnStyle } from './Screen';
 import { Text } from './Text';
@@ -50,8 +58,8 @@ interface GroupedListProps<Item> {
 // By default FlashList keeps the first visible row in place, which would hide rows inserted above it.
 const SCROLL_ANCHORING = { disabled: true };
 
-// The default of 2 takes several layout passes to fill the first screen.
-const FIRST_DRAW = { initialDrawBatchSize: 8 };
+const FIRST_COMMIT_CELL_COUNT = 3;
+const FIRST_DRAW = { initialDrawBatchSize: FIRST_COMMIT_CELL_COUNT };
 
 function CellView<Item>({
   cell,
@@ -97,7 +105,13 @@ export function GroupedList<Item extends ListItem>({
   scrollResetKey,
 }: GroupedListProps<Item>): ReactElement {
   const columnStyle = useContentColumnStyle();
-  const cells = useMemo(() => toCells(groups), [groups]);
+  // The screen's transition starts with its first commit, so that commit holds only the top rows.
+  const isFirstCommit = useDeferredValue(false, true);
+  const allCells = useMemo(() => toCells(groups), [groups]);
+  const cells = useMemo(
+    () => (isFirstCommit ? allCells.slice(0, FIRST_COMMIT_CELL_COUNT) : allCells),
+    [allCells, isFirstCommit],
+  );
   const listRef = useRef<FlashListRef<Cell<Item>>>(null);
   const renderCell = useCallback(
     ({ item }: { item: Cell<Item> }) => <CellView cell={item} renderItem={renderItem} />,
@@ -130,7 +144,7 @@ export function GroupedList<Item extends ListItem>({
 
 const styles = StyleSheet.create({
   content: { paddingBottom: spacing.sm },
-  header: { gap: spacing.sm, paddingVertical: spacing.xs },
+  header: { gap: spacing.sm, paddingTop: spacing.xs, paddingBottom: spacing.sm },
   heading: { paddingVertical: spacing.sm },
   item: { overflow: 'hidden', borderTopWidth: 1 },
   firstItem: { borderTopWidth: 0, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },

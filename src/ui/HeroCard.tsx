@@ -1,5 +1,7 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Button } from './Button';
+import type { IconName } from './icons';
 import { Wrap } from './layout';
 import { Pill, type PillProps } from './Pill';
 import { Text } from './Text';
@@ -64,8 +66,29 @@ export function HeroInvitation({ title, message }: { title: string; message: str
   );
 }
 
+export interface HeroAction {
+  icon: IconName;
+  label: string;
+  onPress: () => void;
+}
+
+/** Secondary actions. Each row of buttons fills the card's width, however their labels wrap. */
+export function HeroActions({ actions }: { actions: HeroAction[] }): ReactElement {
+  return (
+    <View style={styles.actions}>
+      {actions.map((action) => (
+        <View key={action.icon} style={styles.action}>
+          <Button variant="heroTonal" isCompact {...action} />
+        </View>
+      ))}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   card: { borderRadius: radius.hero, gap: spacing.md },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  action: { flexGrow: 1, maxWidth: '100%' },
   summary: { gap: 2 },
   captionRow: { justifyContent: 'space-between', rowGap: spacing.xs, marginBottom: spacing.xs },
 });

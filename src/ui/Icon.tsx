@@ -5,7 +5,8 @@ import { type IconName, icons } from './icons';
 import { getContainerColor, type Tone, useTheme } from './theme';
 import { type ColorName, radius } from './tokens';
 
-const POINTING_ICONS: IconName[] = ['chevron-right', 'arrow-up-right', 'list-checks'];
+const POINTING_ICONS: IconName[] = ['chevron-right', 'arrow-up-right'];
+const LARGE_TEXT_ICON_SCALE = 1.3;
 
 interface IconProps {
   name: IconName;
@@ -15,11 +16,11 @@ interface IconProps {
 
 /** Decorative: the control or text beside it carries the meaning. */
 export const Icon = memo(function Icon({ name, color = 'textMuted', size = 20 }: IconProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors, isTextLarge } = useTheme();
   const { direction } = useTranslator();
   const LucideIcon = icons[name];
   const isMirrored = direction === 'rtl' && POINTING_ICONS.includes(name);
-  const icon = <LucideIcon color={colors[color]} size={size} />;
+  const icon = <LucideIcon color={colors[color]} size={isTextLarge ? size * LARGE_TEXT_ICON_SCALE : size} />;
   return isMirrored ? <View style={styles.mirrored}>{icon}</View> : icon;
 });
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from './Icon';
 import type { IconName } from './icons';
-import { Text } from './Text';
+import { Text, useTextStyle } from './Text';
 import { getContainerColor, type Tone, useTheme } from './theme';
 import { type ColorName, radius, spacing } from './tokens';
 
@@ -31,7 +31,7 @@ export function Pill({ label, tone, icon }: PillProps): ReactElement {
   );
 }
 
-/** A short line of text led by a small icon. */
+/** A short line of text led by a small icon, which stays on the first line. */
 export function IconLine({
   icon,
   color,
@@ -41,9 +41,13 @@ export function IconLine({
   color: ColorName;
   children: string;
 }): ReactElement {
+  const { fontScale } = useTheme();
+  const { lineHeight = 0 } = useTextStyle('secondary');
   return (
     <View style={styles.line}>
-      <Icon name={icon} color={color} size={16} />
+      <View style={[styles.lineIcon, { height: lineHeight * fontScale }]}>
+        <Icon name={icon} color={color} size={16} />
+      </View>
       <Text variant="secondary" color={color}>
         {children}
       </Text>
@@ -61,5 +65,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
     borderRadius: radius.control,
   },
-  line: { flexDirection: 'row', alignItems: 'center', gap: 6, maxWidth: '100%' },
+  line: { flexDirection: 'row', gap: 6, maxWidth: '100%' },
+  lineIcon: { justifyContent: 'center' },
 });

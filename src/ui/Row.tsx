@@ -55,11 +55,13 @@ function RowContent({ title, subtitle, leading, children, ...iconProps }: RowCon
 }
 
 /** A row that is read, not pressed. */
-export function InfoRow({ trailing, ...content }: RowContentProps & { trailing?: ReactNode }): ReactElement {
+export function InfoRow({ value, ...content }: RowContentProps & { value?: string }): ReactElement {
+  const { isTextLarge } = useTheme();
+  const valueText = value !== undefined && <Text color="textMuted">{value}</Text>;
   return (
-    <ReadingGroup style={styles.row}>
-      <RowContent {...content} />
-      {trailing}
+    <ReadingGroup style={[styles.row, isTextLarge && styles.tightRow]}>
+      <RowContent {...content}>{content.children ?? (isTextLarge && valueText)}</RowContent>
+      {!isTextLarge && valueText}
     </ReadingGroup>
   );
 }
@@ -91,9 +93,13 @@ export function Row({
 }: RowProps): ReactElement {
   const { isTextLarge } = useTheme();
   return (
-    <Touchable label={joinLabels(title, subtitle, extraLabel)} style={styles.row} {...control}>
+    <Touchable
+      label={joinLabels(title, subtitle, extraLabel)}
+      style={[styles.row, isTextLarge && styles.tightRow]}
+      {...control}
+    >
       <RowContent {...{ title, subtitle, titleColor, icon, tone, leading, children }} />
-      {trailing ?? (!isTextLarge && <Icon name="chevron-right" />)}
+      {trailing ?? <Icon name="chevron-right" size={isTextLarge ? 14 : 20} />}
     </Touchable>
   );
 }
@@ -166,6 +172,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
+  tightRow: { gap: spacing.xs, paddingStart: spacing.md, paddingEnd: spacing.sm },
   texts: { flex: 1, alignItems: 'flex-start' },
   track: {
     width: 52,

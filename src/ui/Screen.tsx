@@ -80,7 +80,7 @@ export function ScreenFrame({
       <View style={styles.fill}>{children}</View>
       <ScrollView
         style={styles.notices}
-        contentContainerStyle={[columnStyle, styles.noticeContent]}
+        contentContainerStyle={columnStyle}
         keyboardShouldPersistTaps="handled"
       >
         <ScreenNotices />
@@ -100,26 +100,26 @@ export function ScreenFrame({
 }
 
 interface ScreenProps extends ScreenFrameProps {
-  /** Pinned under `footer`, or at the end of the content when large text leaves no room for both. */
+  /** Follows `footer`. Large text leaves no room to pin two buttons, so both then end the content. */
   secondaryFooter?: ReactNode;
 }
 
 export function Screen({ children, footer, secondaryFooter, ...frameProps }: ScreenProps): ReactElement {
   const { isTextLarge } = useTheme();
   const columnStyle = useContentColumnStyle();
-  const pinnedSecondaryFooter = isTextLarge ? null : secondaryFooter;
-  const pinnedFooter = (footer || pinnedSecondaryFooter) && (
+  const actions = (footer || secondaryFooter) && (
     <>
       {footer}
-      {pinnedSecondaryFooter}
+      {secondaryFooter}
     </>
   );
+  const isPinned = !(isTextLarge && secondaryFooter);
 
   return (
-    <ScreenFrame footer={pinnedFooter} {...frameProps}>
+    <ScreenFrame footer={isPinned && actions} {...frameProps}>
       <RevealingScrollView contentStyle={[columnStyle, styles.content]}>
         {children}
-        {isTextLarge && secondaryFooter}
+        {!isPinned && actions}
       </RevealingScrollView>
     </ScreenFrame>
   );
@@ -129,7 +129,6 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   content: { flexGrow: 1, gap: spacing.md, paddingTop: spacing.sm, paddingBottom: spacing.xl },
   notices: { flexGrow: 0, maxHeight: '45%' },
-  noticeContent: { gap: spacing.sm },
   footer: { gap: spacing.sm },
   filledFooter: { paddingTop: spacing.sm, paddingBottom: spacing.md },
 });

@@ -11,7 +11,7 @@ const MAX_HEIGHT_RATIO = 0.85;
 /** The content of a route that is presented as a sheet. */
 export function SheetScreen({ children }: PropsWithChildren): ReactElement {
   const { sheet, layout } = useAdapters();
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
   const insets = useSafeAreaInsets();
   const { height } = layout.useWindowMetrics();
 
@@ -19,7 +19,13 @@ export function SheetScreen({ children }: PropsWithChildren): ReactElement {
     <sheet.Frame>
       <ScrollView
         nestedScrollEnabled
-        style={[styles.sheet, { maxHeight: height * MAX_HEIGHT_RATIO, backgroundColor: colors.background }]}
+        style={[
+          styles.sheet,
+          {
+            maxHeight: height * MAX_HEIGHT_RATIO,
+            backgroundColor: isDark ? colors.surfaceMuted : colors.background,
+          },
+        ]}
         contentContainerStyle={[
           useContentColumnStyle(),
           styles.content,

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTranslator } from '../i18n/translator';
 import { useObservable } from '../state/useObservable';
 import { IconButton, InlineButton } from './Button';
+import { Notice } from './layout';
 import { useSnackbar } from './snackbarController';
 import { Text } from './Text';
 import { useTheme } from './theme';
@@ -21,19 +22,21 @@ export function Snackbar(): ReactElement | null {
   }
 
   return (
-    <View style={[styles.snackbar, { backgroundColor: colors.text }]}>
-      <Text
-        variant="secondary"
-        color="background"
-        style={[styles.text, isTextLarge && message.undo && styles.fullWidth]}
-      >
-        {message.text}
-      </Text>
-      {message.undo && (
-        <InlineButton label={t('common.undo')} color="background" onPress={handleUndo} isUnderlined />
-      )}
-      <IconButton icon="x" label={t('common.close')} color="background" onPress={snackbar.dismiss} />
-    </View>
+    <Notice>
+      <View style={[styles.snackbar, { backgroundColor: colors.text }]}>
+        <Text
+          variant="secondary"
+          color="background"
+          style={[styles.text, isTextLarge && message.undo && styles.fullWidth]}
+        >
+          {message.text}
+        </Text>
+        {message.undo && (
+          <InlineButton label={t('common.undo')} color="background" onPress={handleUndo} isUnderlined />
+        )}
+        <IconButton icon="x" label={t('common.close')} color="background" onPress={snackbar.dismiss} />
+      </View>
+    </Notice>
   );
 }
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
 import { useAdapters } from '../adapters/adapters';
-import { markRightToLeft } from '../i18n/bidi';
+import { toRightToLeftParagraph } from '../i18n/bidi';
 import { useTranslator } from '../i18n/translator';
 import { useTheme } from './theme';
 import { ARABIC_MIN_LINE_HEIGHT_RATIO, type ColorName, type TextVariant, typography } from './tokens';
@@ -53,7 +53,7 @@ export function Text({
       ]}
       {...props}
     >
-      {direction === 'rtl' ? markRightToLeft(children) : children}
+      {direction === 'rtl' ? toRightToLeftParagraph(children) : children}
     </NativeText>
   );
 }

@@ -24,6 +24,7 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleStop from 'lucide-react-native/icons/circle-stop';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Clock from 'lucide-react-native/icons/clock';
 import Compass from 'lucide-react-native/icons/compass';
@@ -68,7 +69,6 @@ import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Smile from 'lucide-react-native/icons/smile';
 import Split from 'lucide-react-native/icons/split';
-import Square from 'lucide-react-native/icons/square';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -107,6 +107,7 @@ export const icons = {
   circle: Circle,
   'circle-alert': CircleAlert,
   'circle-check': CircleCheck,
+  'circle-stop': CircleStop,
   'clipboard-list': ClipboardList,
   clock: Clock,
   compass: Compass,
@@ -151,7 +152,6 @@ export const icons = {
   'shield-check': ShieldCheck,
   smile: Smile,
   split: Split,
-  square: Square,
   stethoscope: Stethoscope,
   'trash-2': Trash2,
   'triangle-alert': TriangleAlert,

@@ -37,6 +37,11 @@ export function Card({ children, style }: PropsWithChildren<{ style?: StyleProp<
   return <View style={[styles.card, { backgroundColor: colors.surface }, style]}>{children}</View>;
 }
 
+/** Spaces one of the notices that are pinned above a screen's footer. */
+export function Notice({ children }: PropsWithChildren): ReactElement {
+  return <View style={styles.notice}>{children}</View>;
+}
+
 function Divider(): ReactElement {
   const { colors } = useTheme();
   return <View style={[styles.divider, { backgroundColor: colors.divider }]} />;
@@ -75,6 +80,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   column: { flex: 1 },
   card: { borderRadius: radius.card, padding: spacing.lg, gap: spacing.md },
+  notice: { paddingVertical: spacing.sm },
   divider: { height: 1 },
   group: { borderRadius: radius.card, overflow: 'hidden' },
   section: { gap: spacing.sm, marginTop: spacing.sm },

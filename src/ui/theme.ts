@@ -4,6 +4,7 @@ import { type ColorName, type Colors, darkColors, lightColors, spacing } from '.
 export interface Theme {
   isDark: boolean;
   colors: Colors;
+  fontScale: number;
   /** Tiles and paired fields become one column. */
   isSingleColumn: boolean;
   /** So few letters fit on a line that decoration gives way to text. */
@@ -15,11 +16,12 @@ export interface Theme {
 const MIN_TWO_COLUMN_WIDTH = 330;
 const MIN_DECORATED_WIDTH = 250;
 
-/** `textWidth` is the window's width divided by the font scale. */
-export function createTheme(isDark: boolean, textWidth: number): Theme {
+export function createTheme(isDark: boolean, width: number, fontScale: number): Theme {
+  const textWidth = width / fontScale;
   const isTextLarge = textWidth < MIN_DECORATED_WIDTH;
   return {
     isDark,
+    fontScale,
     colors: isDark ? darkColors : lightColors,
     isSingleColumn: textWidth < MIN_TWO_COLUMN_WIDTH,
     isTextLarge,
@@ -27,7 +29,7 @@ export function createTheme(isDark: boolean, textWidth: number): Theme {
   };
 }
 
-export const ThemeContext = createContext<Theme>(createTheme(false, MIN_TWO_COLUMN_WIDTH));
+export const ThemeContext = createContext<Theme>(createTheme(false, MIN_TWO_COLUMN_WIDTH, 1));
 
 export function useTheme(): Theme {
   return useContext(ThemeContext);

@@ -85,7 +85,7 @@ describe('10. detected date', () => {
 
     await pressButton('Confirm');
 
-    expect(getButton(/^Next EI report, Sunday, March 14, In 14 days, Confirmed/)).toBeOnTheScreen();
+    expect(getButton(/^Next EI report, Sunday, March 14, In 14 days, Date confirmed/)).toBeOnTheScreen();
     expect(readStoredDocument(device).reportSchedule).toMatchObject({
       nextReportDate: '2027-03-14',
       status: 'confirmed',

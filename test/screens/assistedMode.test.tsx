@@ -141,7 +141,7 @@ describe('detected date', () => {
 
     await pressButton('Discard');
 
-    expect(getButton(/^Next EI report, Sunday, January 17, In 6 days, Confirmed/)).toBeOnTheScreen();
+    expect(getButton(/^Next EI report, Sunday, January 17, In 6 days, Date confirmed/)).toBeOnTheScreen();
   });
 
   test('is not offered again after Discard', async () => {

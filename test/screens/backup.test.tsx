@@ -113,7 +113,7 @@ describe('restore', () => {
 
     await chooseFile(device, fileText);
 
-    expect(getHeading('Export of January 11, 2027')).toBeOnTheScreen();
+    expect(getHeading('Exported on January 11, 2027')).toBeOnTheScreen();
     expect(screen.getByText('Dates')).toBeOnTheScreen();
     expect(readStoredDocument(device).trackedDates).toEqual([]);
   });
@@ -187,7 +187,7 @@ describe('restore', () => {
     await chooseFile(device, fileText);
     await moveToForeground(device);
 
-    expect(getHeading('Export of January 11, 2027')).toBeOnTheScreen();
+    expect(getHeading('Exported on January 11, 2027')).toBeOnTheScreen();
   });
 
   test('a cancelled file picker shows no error', async () => {

@@ -145,6 +145,20 @@ describe('Duplicate', () => {
     ]);
   });
 
+  test('adds a renewal date for the copy of a permit', async () => {
+    const device = await renderApp({
+      trackedDates: [createSampleDate({ date: '2027-09-30', templateId: 'work-permit' })],
+    });
+
+    await pressButtons('My dates', /^Permit expiry/, 'Duplicate', 'Save');
+
+    expect(readStoredDocument(device).trackedDates.map(({ date }) => date)).toEqual([
+      '2027-09-30',
+      '2027-09-30',
+      '2027-06-02',
+    ]);
+  });
+
   test('starts without the note', async () => {
     await duplicateDate();
 

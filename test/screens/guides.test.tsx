@@ -187,11 +187,11 @@ describe('checklists', () => {
     expect(getButton('Arriving in Québec, 1 of 14 done')).toBeOnTheScreen();
   });
 
-  test('"Clear my ticks" resets the progress', async () => {
+  test('"Uncheck all steps" resets the progress', async () => {
     await openChecklist();
     await pressControl('checkbox', STEP_TITLE);
 
-    await pressButton('Clear my ticks');
+    await pressButton('Uncheck all steps');
 
     expect(screen.getByRole('progressbar', { name: '0 of 14 done' })).toBeOnTheScreen();
   });
@@ -200,7 +200,7 @@ describe('checklists', () => {
     await openChecklist();
     await pressControl('checkbox', STEP_TITLE);
 
-    await pressButtons('Clear my ticks', 'Undo');
+    await pressButtons('Uncheck all steps', 'Undo');
 
     expect(screen.getByRole('checkbox', { name: STEP_TITLE })).toBeChecked();
   });

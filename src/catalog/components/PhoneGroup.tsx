@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { isolateLeftToRight } from '../../i18n/bidi';
 import { useTranslator } from '../../i18n/translator';
 import { useLinkOpener } from '../../links/linkOpener';
-import { IconButton } from '../../ui/Button';
+import { IconButton, InlineButton } from '../../ui/Button';
 import { IconBadge } from '../../ui/Icon';
 import { Group } from '../../ui/layout';
 import { Text } from '../../ui/Text';
@@ -13,6 +12,7 @@ import { joinLabels, Touchable } from '../../ui/Touchable';
 import { useCopyText } from '../../ui/useCopyText';
 import { useCatalog } from '../hooks';
 import { getEntry, getPhoneLines } from '../lookup';
+import { useCallLabel } from './useCallLabel';
 
 interface PhoneRowProps {
   number: string;
@@ -21,10 +21,11 @@ interface PhoneRowProps {
 }
 
 function PhoneRow({ number, description, isFlush }: PhoneRowProps): ReactElement {
-  const { t, direction } = useTranslator();
+  const { t } = useTranslator();
   const { isTextLarge } = useTheme();
   const linkOpener = useLinkOpener();
   const copyText = useCopyText();
+  const getCallLabel = useCallLabel();
 
   return (
     <View style={[styles.row, isTextLarge && styles.stackedRow, !isFlush && styles.padded]}>
@@ -36,15 +37,24 @@ function PhoneRow({ number, description, isFlush }: PhoneRowProps): ReactElement
       >
         {!isTextLarge && <IconBadge name="phone" tone="primary" />}
         <View style={styles.fill}>
-          <Text variant="bodyStrong" color="primary">
-            {t('phones.call', { number: isolateLeftToRight(number, direction) })}
+          <Text variant={isTextLarge ? 'secondaryStrong' : 'bodyStrong'} color="primary">
+            {getCallLabel(number)}
           </Text>
           <Text variant="secondary" color="textMuted">
             {description}
           </Text>
         </View>
       </Touchable>
-      <IconButton icon="copy" label={t('phones.copy', { number })} onPress={() => copyText(number)} />
+      {isTextLarge ? (
+        <InlineButton
+          label={t('links.copyNumber')}
+          accessibleName={t('phones.copy', { number })}
+          onPress={() => copyText(number)}
+          isUnderlined
+        />
+      ) : (
+        <IconButton icon="copy" label={t('phones.copy', { number })} onPress={() => copyText(number)} />
+      )}
     </View>
   );
 }

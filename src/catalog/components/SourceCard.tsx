@@ -14,19 +14,20 @@ import { useSourceLink } from './useSourceLink';
 
 export function SourceCard({ sourceId }: { sourceId: string }): ReactElement {
   const { t } = useTranslator();
-  const { colors } = useTheme();
-  const { siteName, host, reviewLabel, isUnchecked, languageLabel, openPage } = useSourceLink(sourceId);
+  const { colors, isTextLarge } = useTheme();
+  const { siteName, pageTitle, host, reviewLabel, isUnchecked, languageLabel, openPage } =
+    useSourceLink(sourceId);
 
   return (
     <Touchable
       role="link"
-      label={joinLabels(t('sources.openPage'), siteName, languageLabel, reviewLabel)}
+      label={joinLabels(t('sources.openPage'), pageTitle, siteName, languageLabel, reviewLabel)}
       onPress={openPage}
       style={[styles.card, { backgroundColor: colors.surfaceMuted }]}
     >
-      <Text variant="secondaryStrong">{siteName}</Text>
+      <Text variant="secondaryStrong">{pageTitle ?? siteName}</Text>
       <Text variant="secondary" color="textMuted">
-        {host}
+        {pageTitle === undefined ? host : `${siteName} · ${host}`}
       </Text>
       {isUnchecked ? (
         <IconLine icon="triangle-alert" color="warning">
@@ -38,10 +39,10 @@ export function SourceCard({ sourceId }: { sourceId: string }): ReactElement {
         </Text>
       )}
       <Wrap style={styles.actionRow}>
-        <Text variant="secondaryStrong" color="primary">
+        <Text variant="secondaryStrong" color="primary" style={isTextLarge && styles.underlined}>
           {t('sources.openPage')}
         </Text>
-        <Icon name="arrow-up-right" color="primary" size={16} />
+        {!isTextLarge && <Icon name="arrow-up-right" color="primary" size={16} />}
         {languageLabel !== undefined && <Pill tone="immigration" label={languageLabel} />}
       </Wrap>
     </Touchable>
@@ -70,5 +71,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: spacing.md,
   },
+  underlined: { textDecorationLine: 'underline' },
   actionRow: { marginTop: spacing.xs, rowGap: spacing.xs, maxWidth: '100%' },
 });

@@ -7,6 +7,7 @@ import { getEntry, getSourcePage } from '../lookup';
 
 export interface SourceLink {
   siteName: string;
+  pageTitle: string | undefined;
   /** Isolated for display. */
   host: string;
   reviewLabel: string;
@@ -26,6 +27,7 @@ export function useSourceLink(sourceId: string): SourceLink {
 
   return {
     siteName: getEntry(catalog.sites, source.siteId).name[getOfficialLanguage(language)],
+    pageTitle: source.title?.[language],
     host: isolateLeftToRight(host, direction),
     reviewLabel: t(`sources.verification.${source.verification}`, {
       date: formatFullDate(source.reviewedAt),

@@ -98,7 +98,7 @@ function PreviewScreen({ preview: { file, plan, recoveryKey }, restore }: Previe
         )}
         <Group>
           {changes.map(({ label, value }) => (
-            <InfoRow key={label} title={label} trailing={<Text color="textMuted">{value}</Text>} />
+            <InfoRow key={label} title={label} value={value} />
           ))}
         </Group>
         <Text variant="secondary" color="textMuted">

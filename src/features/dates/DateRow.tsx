@@ -5,6 +5,7 @@ import { useToday } from '../../adapters/useClock';
 import { CATEGORY_TONES } from '../../catalog/components/tones';
 import type { LocalDate } from '../../domain/localDate';
 import { useTranslator } from '../../i18n/translator';
+import { useReminderDelivery } from '../../reminders/useReminderDelivery';
 import { IconLine } from '../../ui/Pill';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
@@ -16,9 +17,15 @@ import { useNextTriggers } from './useNextTriggers';
 
 function DateBadge({ date, tone }: { date: LocalDate; tone: Tone }): ReactElement {
   const { colors } = useTheme();
-  const { formatShortMonth } = useTranslator();
+  const { language, formatShortMonth } = useTranslator();
   return (
-    <View style={[styles.badge, { backgroundColor: colors[getContainerColor(tone)] }]}>
+    <View
+      style={[
+        styles.badge,
+        language === 'ar' && styles.wideBadge,
+        { backgroundColor: colors[getContainerColor(tone)] },
+      ]}
+    >
       <Text variant="label" color={tone} isCentered>
         {formatShortMonth(date)}
       </Text>
@@ -42,28 +49,30 @@ export function DateRow({ entry, isDisabled, onDelete }: DateRowProps): ReactEle
   const today = useToday();
   const { trackedDate, occurrence, group } = entry;
   const reminderCount = useNextTriggers(trackedDate).length;
+  const delivery = useReminderDelivery();
 
-  function describeSchedule(): string {
+  function describeSchedule(): string | null {
+    if (reminderCount === 0) return t('dates.noReminder');
+    if (delivery !== 'working') return t(`reminders.${delivery}`);
     if (trackedDate.repeat !== 'none') return t(`dates.repeats.${trackedDate.repeat}`);
-    return reminderCount === 0 ? t('dates.noReminder') : t('dates.reminderCount', { count: reminderCount });
+    return trackedDate.time === null ? t('dates.reminderCount', { count: reminderCount }) : null;
   }
 
   const fullDate = formatFullDate(occurrence);
-  const isUpcoming = group === 'soon' || group === 'later';
+  const status = group === 'passed' || group === 'done' ? t(`dates.statuses.${group}`) : undefined;
   const details = [
     // Large text hides the badge.
     isTextLarge && fullDate,
     formatRelativeDay(occurrence, today),
     trackedDate.time !== null && formatTime(trackedDate.time),
-    isUpcoming && (trackedDate.time === null || reminderCount === 0) && describeSchedule(),
+    status === undefined && describeSchedule(),
   ];
-  const status = isUpcoming ? undefined : t(`dates.groups.${group}`);
 
   return (
     <Row
       leading={<DateBadge date={occurrence} tone={CATEGORY_TONES[trackedDate.category]} />}
       title={trackedDate.title}
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={details.filter(Boolean).join(isTextLarge ? '\n' : ' · ')}
       extraLabel={joinLabels(isTextLarge ? undefined : fullDate, status)}
       onPress={() => navigation.navigate('DateEditor', { dateId: trackedDate.id })}
       disabled={isDisabled}
@@ -90,6 +99,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radius.control,
   },
+  // Arabic month names have no short form.
+  wideBadge: { minWidth: 62 },
   // The day is in Latin digits, which need none of Arabic's extra line height.
   day: { lineHeight: 22 },
 });

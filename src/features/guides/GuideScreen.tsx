@@ -23,7 +23,7 @@ const FIRST_SCREEN_SECTION_COUNT = 1;
 export function GuideScreen({ route }: ScreenProps<'Guide'>): ReactElement {
   const { t, language } = useTranslator();
   const guide = getEntry(useCatalog().guides, route.params.id);
-  const { state, startReading, stopReading } = useReadAloud([
+  const { state, startReading, stopReading, dismissProblem } = useReadAloud([
     `${guide.title[language]}.\n${guide.summary[language]}`,
     ...guide.sections.map(({ heading, body }) => `${heading[language]}.\n${body[language]}`),
   ]);
@@ -40,8 +40,16 @@ export function GuideScreen({ route }: ScreenProps<'Guide'>): ReactElement {
   function renderFooter(): ReactElement | null {
     if (state.status === 'idle') return null;
     if (state.status === 'reading')
-      return <Button icon="square" label={t('readAloud.stop')} onPress={stopReading} />;
-    return <Banner tone="warning" icon="volume-2" message={t(`readAloud.${state.status}`)} isAnnounced />;
+      return <Button icon="circle-stop" label={t('readAloud.stop')} onPress={stopReading} />;
+    return (
+      <Banner
+        tone="warning"
+        icon="volume-2"
+        message={t(`readAloud.${state.status}`)}
+        onDismiss={dismissProblem}
+        isAnnounced
+      />
+    );
   }
 
   return (

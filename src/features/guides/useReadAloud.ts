@@ -10,6 +10,7 @@ interface ReadAloud {
   state: ReadAloudState;
   startReading: () => void;
   stopReading: () => void;
+  dismissProblem: () => void;
 }
 
 /** Reads `passages` in order with the system voice, and stops when the screen loses focus. */
@@ -50,5 +51,10 @@ export function useReadAloud(passages: string[]): ReadAloud {
     setState({ status });
   }
 
-  return { state, startReading: () => void startReading(), stopReading };
+  return {
+    state,
+    startReading: () => void startReading(),
+    stopReading,
+    dismissProblem: () => setState({ status: 'idle' }),
+  };
 }

@@ -36,25 +36,32 @@ export function FirstDateCard(): ReactElement {
 }
 
 export function NextDateCard({ entry }: { entry: DateEntry }): ReactElement {
-  const { t, formatLongDate, formatRelativeDay } = useTranslator();
+  const { t, formatLongDate, formatRelativeDay, formatTime } = useTranslator();
   const navigation = useNavigation();
   const today = useToday();
   const { trackedDate, occurrence } = entry;
   const reminder = useNextReminderLabel(useNextTriggers(trackedDate)[0]);
-  const caption = t(entry.group === 'passed' ? 'dates.groups.passed' : 'home.nextDate');
-  const highlight = `${formatRelativeDay(occurrence, today)} · ${capitalizeText(formatLongDate(occurrence, today))}`;
+  const caption = t(entry.group === 'passed' ? 'dates.statuses.passed' : 'home.nextDate');
+  const highlight = formatRelativeDay(occurrence, today);
+  const day = capitalizeText(formatLongDate(occurrence, today));
+  const when = trackedDate.time === null ? day : `${day} · ${formatTime(trackedDate.time)}`;
 
   return (
     <HeroCard
       link={{
-        label: joinLabels(caption, trackedDate.title, highlight, reminder.label),
+        label: joinLabels(caption, trackedDate.title, highlight, when, reminder.label),
         onPress: () => navigation.navigate('DateEditor', { dateId: trackedDate.id }),
       }}
     >
       <HeroSummary caption={caption} title={trackedDate.title} highlight={highlight} />
-      <IconLine icon={reminder.icon} color="onHeroMuted">
-        {reminder.label}
-      </IconLine>
+      <Stack gap="xs">
+        <IconLine icon="calendar" color="onHero">
+          {when}
+        </IconLine>
+        <IconLine icon={reminder.icon} color="onHeroMuted">
+          {reminder.label}
+        </IconLine>
+      </Stack>
     </HeroCard>
   );
 }

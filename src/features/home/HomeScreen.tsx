@@ -1,13 +1,12 @@
 import { type ReactElement, useMemo } from 'react';
 import { useToday } from '../../adapters/useClock';
-import { isPeriodOfReport } from '../../domain/reportPeriod';
 import { capitalizeText } from '../../i18n/dateFormatter';
 import { useTranslator } from '../../i18n/translator';
 import type { ScreenProps } from '../../navigation/routes';
 import { ReminderProblemBanner } from '../../reminders/ReminderProblemBanner';
 import { useObservable } from '../../state/useObservable';
 import { useStore } from '../../store/hooks';
-import { sortNewestFirst } from '../../store/worksheetQueries';
+import { findReportWorksheet } from '../../store/worksheetQueries';
 import { SearchButton } from '../../ui/fields/SearchField';
 import { Group, Stack } from '../../ui/layout';
 import { Row } from '../../ui/Row';
@@ -37,9 +36,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
   const { passed, soon, later } = useMemo(() => groupDates(trackedDates, today), [trackedDates, today]);
 
   const isReportDue = nextReportDate !== null && nextReportDate <= today;
-  const dueWorksheet = isReportDue
-    ? sortNewestFirst(worksheets).find((worksheet) => isPeriodOfReport(worksheet, nextReportDate))
-    : undefined;
+  const dueWorksheet = isReportDue ? findReportWorksheet(worksheets, nextReportDate) : undefined;
   const upcoming = [...soon, ...later];
   const leadingDate = nextReportDate === null ? (upcoming[0] ?? passed[0]) : undefined;
   const isTracking = nextReportDate !== null || leadingDate !== undefined;

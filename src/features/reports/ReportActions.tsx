@@ -1,42 +1,34 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useRef } from 'react';
-import { StyleSheet } from 'react-native';
 import { useAdapters } from '../../adapters/adapters';
 import { useToday } from '../../adapters/useClock';
 import { OpenReportingPageButton } from '../../catalog/components/OpenReportingPageButton';
+import { useCallLabel } from '../../catalog/components/useCallLabel';
 import { useOptionalCatalog } from '../../catalog/hooks';
 import { getEntry, getPhoneLines } from '../../catalog/lookup';
 import type { LocalDate } from '../../domain/localDate';
 import type { ReportTiming } from '../../domain/reportSchedule';
-import { isolateLeftToRight } from '../../i18n/bidi';
 import { useTranslator } from '../../i18n/translator';
 import { useLinkOpener } from '../../links/linkOpener';
 import { useStore } from '../../store/hooks';
 import { markReportSent } from '../../store/reportActions';
-import { Button } from '../../ui/Button';
-import { Stack, Wrap } from '../../ui/layout';
+import { type HeroAction, HeroActions } from '../../ui/HeroCard';
+import { Stack } from '../../ui/layout';
 import { useSnackbar } from '../../ui/snackbarController';
 import { Text } from '../../ui/Text';
-import { spacing } from '../../ui/tokens';
 
 const DOUBLE_TAP_MS = 700;
 
-function CallButton(): ReactElement | null {
-  const { t, language, direction } = useTranslator();
+/** Returns the action that calls the enquiry line, or none when the catalog is invalid. */
+function useCallActions(): HeroAction[] {
+  const { language } = useTranslator();
+  const getCallLabel = useCallLabel();
   const linkOpener = useLinkOpener();
   const catalog = useOptionalCatalog();
   const phoneId = catalog?.reportingPhoneIds[0];
-  if (!catalog || phoneId === undefined) return null;
+  if (!catalog || phoneId === undefined) return [];
   const [{ number }] = getPhoneLines(getEntry(catalog.phones, phoneId), language);
-  const label = t('phones.call', { number: isolateLeftToRight(number, direction) });
-  return (
-    <Button
-      variant="heroText"
-      icon="phone"
-      label={label}
-      onPress={() => void linkOpener.callNumber(number)}
-    />
-  );
+  return [{ icon: 'phone', label: getCallLabel(number), onPress: () => void linkOpener.callNumber(number) }];
 }
 
 interface ReportActionsProps {
@@ -52,6 +44,7 @@ export function ReportActions({ reportDate, timing, isConfirmed }: ReportActions
   const store = useStore();
   const snackbar = useSnackbar();
   const today = useToday();
+  const callActions = useCallActions();
   // The card changes under the finger after "I sent my report". A second tap must not act on the new date.
   const isDoubleTapRef = useRef(false);
 
@@ -70,6 +63,19 @@ export function ReportActions({ reportDate, timing, isConfirmed }: ReportActions
     snackbar.show(t('reports.dateConfirmed'));
   }
 
+  const sentAction: HeroAction = { icon: 'circle-check', label: t('reports.markSent'), onPress: handleSent };
+  const confirmAction: HeroAction = {
+    icon: 'check',
+    label: t('reports.confirmDate'),
+    onPress: handleConfirm,
+  };
+  const actions: HeroAction[] = [
+    ...(timing === 'upcoming' ? [] : [sentAction]),
+    ...(isConfirmed ? [] : [confirmAction]),
+    { icon: 'pencil', label: t('reports.editDate'), onPress: () => navigation.navigate('ReportDate', {}) },
+    ...(timing === 'stillToSend' ? callActions : []),
+  ];
+
   return (
     <>
       {!isConfirmed && (
@@ -77,36 +83,10 @@ export function ReportActions({ reportDate, timing, isConfirmed }: ReportActions
           {t(timing === 'upcoming' ? 'reports.checkDate' : 'reports.anotherMayWait')}
         </Text>
       )}
-      <Stack gap="xs">
+      <Stack gap="sm">
         <OpenReportingPageButton variant="accent" />
-        <Wrap gap="md" style={styles.actions}>
-          {timing !== 'upcoming' && (
-            <Button
-              variant="heroText"
-              icon="circle-check"
-              label={t('reports.markSent')}
-              onPress={handleSent}
-            />
-          )}
-          {!isConfirmed && (
-            <Button
-              variant="heroText"
-              icon="check"
-              label={t('reports.confirmDate')}
-              onPress={handleConfirm}
-            />
-          )}
-          <Button
-            variant="heroText"
-            icon="pencil"
-            label={t('reports.editDate')}
-            onPress={() => navigation.navigate('ReportDate', {})}
-          />
-          {timing === 'stillToSend' && <CallButton />}
-        </Wrap>
+        <HeroActions actions={actions} />
       </Stack>
     </>
   );
 }
-
-const styles = StyleSheet.create({ actions: { justifyContent: 'space-between', marginBottom: -spacing.md } });

@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useNow, useToday } from '../../adapters/useClock';
@@ -36,6 +37,16 @@ function CycleTrack({ remainingDayCount }: { remainingDayCount: number }): React
   );
 }
 
+/** A check mark on a late report would read as "received", so a late one never has it. */
+function getStatusPill(isConfirmed: boolean, isLate: boolean, t: TFunction): PillProps {
+  if (isConfirmed && !isLate) return { label: t('reports.confirmed'), icon: 'calendar-check', tone: 'hero' };
+  return {
+    label: t(isConfirmed ? 'reports.stillToSend' : 'reports.unconfirmed'),
+    icon: 'circle-alert',
+    tone: 'accent',
+  };
+}
+
 interface ReportCardProps {
   reportDate: LocalDate;
   /** With it, a card that needs no action is a plain summary that calls this when pressed. */
@@ -52,15 +63,13 @@ export function ReportCard({ reportDate, onOpen }: ReportCardProps): ReactElemen
   );
   const timing = getReportTiming(reportDate, today);
   const isConfirmed = schedule.status === 'confirmed';
-
-  const status: PillProps = isConfirmed
-    ? { label: t('reports.confirmed'), icon: 'check', tone: 'hero' }
-    : { label: t('reports.unconfirmed'), icon: 'circle-alert', tone: 'accent' };
+  const isLate = timing === 'stillToSend';
+  const status = getStatusPill(isConfirmed, isLate, t);
   const relativeDay = formatRelativeDay(reportDate, today);
   const summary = {
-    caption: t('reports.nextReport'),
+    caption: t(isLate ? 'reports.report' : 'reports.nextReport'),
     title: capitalizeText(formatLongDate(reportDate, today)),
-    highlight: timing === 'stillToSend' ? `${t('reports.stillToSend')} · ${relativeDay}` : relativeDay,
+    highlight: isLate && !isConfirmed ? `${t('reports.stillToSend')} · ${relativeDay}` : relativeDay,
   };
   const label = joinLabels(summary.caption, summary.title, summary.highlight, status.label, reminder.label);
   const link = onOpen && timing === 'upcoming' && isConfirmed ? { label, onPress: onOpen } : undefined;

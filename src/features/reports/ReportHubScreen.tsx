@@ -11,9 +11,10 @@ import { hourToLocalTime } from '../../domain/localDate';
 import { useTranslator } from '../../i18n/translator';
 import type { ScreenProps } from '../../navigation/routes';
 import { ReminderProblemBanner } from '../../reminders/ReminderProblemBanner';
+import { useReminderDelivery } from '../../reminders/useReminderDelivery';
 import { useObservable } from '../../state/useObservable';
 import { useSetting, useStore } from '../../store/hooks';
-import { countAnswers, sortNewestFirst } from '../../store/worksheetQueries';
+import { countAnswers, findReportWorksheet, sortNewestFirst } from '../../store/worksheetQueries';
 import { Button } from '../../ui/Button';
 import { Deferred } from '../../ui/Deferred';
 import { HeroCard, HeroInvitation } from '../../ui/HeroCard';
@@ -27,17 +28,24 @@ function useWorksheetSummary(): string {
   const store = useStore();
   const today = useToday();
   const questions = useOptionalCatalog()?.reportQuestions;
-  const [latestWorksheet] = sortNewestFirst(useObservable(store.worksheets));
+  const worksheets = useObservable(store.worksheets);
+  const { nextReportDate } = useObservable(store.reportSchedule);
+  const worksheet = findReportWorksheet(worksheets, nextReportDate) ?? sortNewestFirst(worksheets)[0];
   useObservable(store.worksheetAnswers);
-  if (!latestWorksheet || !questions) return t('worksheets.summary');
-  return `${formatPeriod(latestWorksheet, today)} · ${t('worksheets.progress', countAnswers(store, latestWorksheet.id, questions))}`;
+  if (!worksheet || !questions) return t('worksheets.summary');
+  return `${formatPeriod(worksheet, today)} · ${t('worksheets.progress', countAnswers(store, worksheet.id, questions))}`;
 }
 
 function useReminderSummary(): string {
   const { t, formatTime } = useTranslator();
+  const store = useStore();
   const { reminderHour, remindOnReportDay, remindDayBeforeReport, remindAfterReportDay } = useObservable(
-    useStore().reminderSettings,
+    store.reminderSettings,
   );
+  const { nextReportDate } = useObservable(store.reportSchedule);
+  const delivery = useReminderDelivery();
+  if (nextReportDate === null) return t('reminders.noneAhead');
+  if (delivery !== 'working') return t(`reminders.${delivery}`);
   const time = formatTime(hourToLocalTime(reminderHour));
   if (remindOnReportDay) return t('reports.remindersOnDayAt', { time });
   return remindDayBeforeReport || remindAfterReportDay

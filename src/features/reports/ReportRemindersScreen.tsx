@@ -6,6 +6,7 @@ import { listReportReminders } from '../../reminders/planReminders';
 import { ReminderHourRow } from '../../reminders/ReminderHourSheet';
 import { ReminderProblemBanner } from '../../reminders/ReminderProblemBanner';
 import { TriggerList } from '../../reminders/TriggerList';
+import { useReminderDelivery } from '../../reminders/useReminderDelivery';
 import { useObservable } from '../../state/useObservable';
 import { useStore } from '../../store/hooks';
 import { Banner } from '../../ui/Banner';
@@ -15,7 +16,6 @@ import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 
 const OPTIONS = ['remindDayBeforeReport', 'remindOnReportDay', 'remindAfterReportDay'] as const;
-const MAX_LISTED_REMINDER_COUNT = 4;
 
 export function ReportRemindersScreen({ navigation }: ScreenProps<'ReportReminders'>): ReactElement {
   const { t } = useTranslator();
@@ -23,6 +23,7 @@ export function ReportRemindersScreen({ navigation }: ScreenProps<'ReportReminde
   const settings = useObservable(store.reminderSettings);
   const schedule = useObservable(store.reportSchedule);
   const reminders = listReportReminders(schedule, settings, useNow());
+  const delivery = useReminderDelivery();
   const hasDate = schedule.nextReportDate !== null;
   const setDateAction = { label: t('reports.setDate'), onPress: () => navigation.navigate('ReportDate', {}) };
 
@@ -50,10 +51,12 @@ export function ReportRemindersScreen({ navigation }: ScreenProps<'ReportReminde
       {hasDate && reminders.length === 0 && (
         <Banner tone="warning" icon="bell-off" message={t('reports.remindersAllOff')} isAnnounced />
       )}
-      {reminders.length > 0 && (
+      {reminders.length > 0 && delivery === 'working' && (
         <Section heading={t('reports.comingUp')}>
           <Card>
-            <TriggerList triggers={reminders.slice(0, MAX_LISTED_REMINDER_COUNT)} />
+            <TriggerList
+              triggers={reminders.filter(({ occurrence }) => occurrence === reminders[0]?.occurrence)}
+            />
           </Card>
           <Text variant="secondary" color="textMuted">
             {t('reports.followingCycles')}

@@ -6,6 +6,7 @@ import { LIFE_EVENT_TONES } from '../../catalog/components/tones';
 import { useSourceLink } from '../../catalog/components/useSourceLink';
 import { useCatalog } from '../../catalog/hooks';
 import { getEntry } from '../../catalog/lookup';
+import { isolateLeftToRight } from '../../i18n/bidi';
 import { useTranslator } from '../../i18n/translator';
 import type { ScreenProps } from '../../navigation/routes';
 import { Button } from '../../ui/Button';
@@ -18,7 +19,7 @@ import { ScreenHeader } from '../../ui/ScreenHeader';
 import { Text } from '../../ui/Text';
 
 export function ServiceScreen({ route }: ScreenProps<'Service'>): ReactElement {
-  const { t, language } = useTranslator();
+  const { t, language, direction } = useTranslator();
   const catalog = useCatalog();
   const service = getEntry(catalog.services, route.params.id);
   const { siteName, host, reviewLabel, languageLabel, openPage } = useSourceLink(service.sourceId);
@@ -55,7 +56,7 @@ export function ServiceScreen({ route }: ScreenProps<'Service'>): ReactElement {
           <InfoRow
             icon="languages"
             tone="immigration"
-            title={service.name.fr}
+            title={isolateLeftToRight(service.name.fr, direction)}
             subtitle={t('services.frenchName')}
           />
         )}

@@ -60,6 +60,7 @@ export function DeleteAllDataScreen({ onCancel }: { onCancel?: () => void }): Re
       </Text>
       <Card>
         <BodyText body={t('deleteAll.consequences')} />
+        {!onCancel && <Text>{t('deleteAll.keyAdvice')}</Text>}
       </Card>
       <TextField
         label={t('deleteAll.fieldLabel', { word })}

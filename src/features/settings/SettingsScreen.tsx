@@ -6,6 +6,7 @@ import { useReminders } from '../../reminders/hooks';
 import { ReminderHourRow } from '../../reminders/ReminderHourSheet';
 import { useObservable } from '../../state/useObservable';
 import { useSetting } from '../../store/hooks';
+import { Icon } from '../../ui/Icon';
 import { Group, Section } from '../../ui/layout';
 import { Pill } from '../../ui/Pill';
 import { Row, SwitchRow, ValueRow } from '../../ui/Row';
@@ -30,7 +31,14 @@ function NotificationsRow(): ReactElement {
       icon="bell"
       title={t('settings.notifications')}
       extraLabel={label}
-      trailing={isSingleColumn ? undefined : pill}
+      trailing={
+        isSingleColumn ? undefined : (
+          <>
+            {pill}
+            <Icon name="chevron-right" />
+          </>
+        )
+      }
       onPress={() =>
         void (status === 'notRequested' ? reminders.requestPermission() : linking.openAppSettings())
       }

@@ -45,8 +45,16 @@ export function AnswerSummary({
 
   const readText = (field: AnswerTextField): string =>
     decryptNote(record?.[field] ?? '', noteKey) ?? t('notes.unavailable');
-  const describeDetail = (label: string, field: AnswerTextField): string =>
-    t('worksheets.detail', { label, value: isolateLeftToRight(readText(field) || '–', direction) });
+  const renderDetail = (label: string, field: AnswerTextField): ReactElement => (
+    <Wrap style={styles.headline}>
+      <Text variant="secondary" color="textMuted">
+        {label}
+      </Text>
+      <Text variant="secondaryStrong" selectable>
+        {readText(field) === '' ? t('worksheets.notEntered') : isolateLeftToRight(readText(field), direction)}
+      </Text>
+    </Wrap>
+  );
 
   const hasWorkDetails = question.collectsWorkDetails && answer === question.followUpAnswer;
   const note = readText('noteCipher');
@@ -68,18 +76,17 @@ export function AnswerSummary({
       {hasWorkDetails &&
         listWorkWeeks(worksheet).map(({ weekNumber, period, hoursField, payField }) => (
           <View key={weekNumber}>
-            <Text
-              variant="caption"
-              color="textMuted"
-            >{`${t('worksheets.week', { weekNumber })} · ${formatPeriod(period, today)}`}</Text>
-            <Text variant="secondary">{`${describeDetail(t('worksheets.hours'), hoursField)} · ${describeDetail(t('worksheets.pay'), payField)}`}</Text>
+            <Text variant="label">
+              {t('worksheets.detail', {
+                label: t('worksheets.week', { weekNumber }),
+                value: formatPeriod(period, today),
+              })}
+            </Text>
+            {renderDetail(t('worksheets.hours'), hoursField)}
+            {renderDetail(t('worksheets.pay'), payField)}
           </View>
         ))}
-      {hasWorkDetails && (
-        <Text variant="secondary">
-          {describeDetail(t('worksheets.employerPhone'), 'employerPhoneCipher')}
-        </Text>
-      )}
+      {hasWorkDetails && renderDetail(t('worksheets.employerPhone'), 'employerPhoneCipher')}
       {note !== '' && (
         <Text variant="secondary" color="textMuted" selectable>
           {note}

@@ -34,6 +34,7 @@ export function AnswerTextInput({ answerKey, field, cipher, ...props }: AnswerTe
   const [typedText, setTypedText] = useState<string | null>(null);
   const [hasSaveFailed, setHasSaveFailed] = useState(false);
   const rule = getAnswerTextRule(field);
+  const unavailableHint = t(field === 'noteCipher' ? 'notes.unavailableHint' : 'notes.unavailable');
   const fieldId = `${answerKey.questionId}/${field}`;
 
   const [autosave] = useState(() =>
@@ -72,7 +73,7 @@ export function AnswerTextInput({ answerKey, field, cipher, ...props }: AnswerTe
       onBlur={autosave.flush}
       rule={rule}
       error={hasSaveFailed ? t('notes.keyFailed') : undefined}
-      hint={storedText === null ? t('notes.unavailableHint') : undefined}
+      hint={storedText === null ? unavailableHint : undefined}
       isEncrypted
     />
   );

@@ -39,7 +39,9 @@ export function WorkDetailFields({ answerKey, record, period }: WorkDetailFields
         const weekLabel = t('worksheets.week', { weekNumber });
         return (
           <Stack key={weekNumber} gap="xs">
-            <Text variant="secondaryStrong">{`${weekLabel} · ${formatPeriod(week, today)}`}</Text>
+            <Text variant="secondaryStrong">
+              {t('worksheets.detail', { label: weekLabel, value: formatPeriod(week, today) })}
+            </Text>
             <Columns>
               {renderAmountInput(hoursField, t('worksheets.hours'), weekLabel)}
               {renderAmountInput(payField, t('worksheets.pay'), weekLabel)}

@@ -58,8 +58,7 @@ export const es: Messages = {
     saved: 'Guardado',
     saving: 'Guardando…',
     failed: 'No se guardó',
-    failedMessage:
-      'Su último cambio aún no se ha guardado. Deje la app abierta y libere espacio en su teléfono.',
+    failedMessage: 'Deje la app abierta y libere espacio.',
   },
   discard: {
     title: '¿Descartar los cambios?',
@@ -79,6 +78,7 @@ export const es: Messages = {
   },
   notes: {
     label: 'Nota privada',
+    forbiddenNumberHint: 'Parece un número de seguro social. Bórrelo para guardar.',
     add: 'Agregar una nota',
     unavailable: 'Nota no disponible',
     unavailableHint:
@@ -207,7 +207,8 @@ export const es: Messages = {
       none: 'Aún no se ha comparado con la página oficial',
     },
     changesOften: 'Esto cambia seguido. Consulte la página oficial.',
-    changesOftenAsOf: 'Esto cambia seguido. Fecha de la información: {{date}}.',
+    changesOftenAsOf:
+      'Esto cambia a menudo. Fecha de nuestra información: {{date}}. Revise la página oficial.',
   },
   links: {
     offline: 'No tiene conexión; la página oficial se abrirá cuando se conecte',
@@ -259,12 +260,13 @@ export const es: Messages = {
     editTitle: 'Editar fecha',
     emptyTitle: 'Aún no hay fechas',
     emptyMessage: 'Anote aquí sus vencimientos y plazos, y reciba un recordatorio antes de cada uno.',
-    startFrom: 'Empiece con una fecha común',
+    startFrom: 'O elija un trámite o documento',
     filter: 'Filtrar por categoría',
     noMatchTitle: 'No hay fechas en esta categoría',
     noMatchMessage: 'Sus otras fechas siguen aquí.',
     showAll: 'Ver todas las fechas',
     groups: { passed: 'Pasadas', soon: 'Próximos 30 días', later: 'Más adelante', done: 'Resueltas' },
+    statuses: { passed: 'Ya pasó', done: 'Hecha' },
     categories: {
       all: 'Todas',
       ei: 'Seguro de empleo',
@@ -293,14 +295,13 @@ export const es: Messages = {
     reminderCount_many: '{{count}} de recordatorios',
     reminderCount_other: '{{count}} recordatorios',
     noReminder: 'Sin recordatorio',
-    allRemindersPast:
-      'Todos estos recordatorios ya pasaron, así que no recibirá ninguno. Elija menos días de anticipación o una fecha más lejana.',
+    allRemindersPast: 'Estos recordatorios ya pasaron. No recibirá ninguno.',
     noReminderChosen: 'No recibirá ningún recordatorio para esta fecha.',
-    addRenewal: 'Recordarme también empezar con tiempo',
+    addRenewal: 'Avisarme cuándo empezar',
     renewalHint: 'Es nuestra sugerencia, no un plazo oficial.',
     renewalNowHint: 'La fecha está cerca, así que le sugerimos empezar ya.',
     saved: 'Se guardó en Mis fechas',
-    savedWithRenewal: 'Las dos se guardaron en Mis fechas',
+    savedWithRenewal: 'Se guardaron las dos fechas',
     deleted: 'Se eliminó “{{title}}”',
     duplicate: 'Duplicar',
     markDone: 'Marcar como resuelta',
@@ -327,6 +328,7 @@ export const es: Messages = {
     next: 'Recordatorio: {{date}}, {{time}}',
     noneAhead: 'Sin recordatorios por venir',
     off: 'Recordatorios desactivados',
+    uncertain: 'Puede que falte el recordatorio',
     allow: 'Permitir avisos',
     notRequested: 'Permita las notificaciones para recibir sus recordatorios.',
     denied:
@@ -368,13 +370,14 @@ export const es: Messages = {
       'Ingrese la fecha que Service Canada le dio para su próximo reporte. Se lo recordamos cada dos semanas.',
     setDate: 'Anotar mi fecha de reporte',
     nextReport: 'Próximo reporte',
-    confirmed: 'Confirmado',
+    report: 'Reporte del seguro de empleo',
+    confirmed: 'Fecha confirmada',
     unconfirmed: 'Sin confirmar',
     stillToSend: 'Por enviar',
-    openPage: 'Abrir página oficial de reportes',
+    openPage: 'Ir al sitio oficial',
     markSent: 'Ya envié mi reporte',
     markedSent: 'Reporte marcado como enviado',
-    confirmDate: 'Confirmar',
+    confirmDate: 'Confirmar fecha',
     dateConfirmed: 'Fecha del reporte confirmada',
     editDate: 'Editar fecha',
     checkDate: '¿Es esta la fecha que le dio el sitio oficial? Confírmela o edítela.',
@@ -437,10 +440,11 @@ export const es: Messages = {
     pay: 'Pago antes de deducciones',
     employerPhone: 'Teléfono del empleador',
     detail: '{{label}}: {{value}}',
+    notEntered: 'Sin anotar',
     review: 'Revisar mis respuestas',
     reviewTitle: 'Mis respuestas',
     reviewHint:
-      'El sitio oficial puede hacer otras preguntas. Cierra la sesión después de 10 minutos en una misma página.',
+      'El sitio oficial puede hacer otras preguntas. Su sesión se cierra tras 10 minutos en una misma página.',
     markFinished: 'Hoja terminada',
     markFinishedHint: 'Esto no envía su reporte.',
     deleteTitle: '¿Eliminar esta hoja?',
@@ -450,6 +454,7 @@ export const es: Messages = {
   assisted: {
     title: 'Modo asistido',
     statuses: {
+      unsupported: 'No funciona',
       off: 'Desactivado',
       waiting: 'Le falta un paso',
       on: 'Activado',
@@ -457,6 +462,7 @@ export const es: Messages = {
       unavailable: 'No disponible',
     },
     headings: {
+      unsupported: 'Su navegador no es compatible',
       off: 'Deje que la app detecte la fecha de su próximo reporte',
       waiting: 'Un paso más, en los ajustes de su teléfono',
       on: 'El modo asistido está activado',
@@ -468,7 +474,7 @@ export const es: Messages = {
     },
     why: { title: 'Para qué', body: 'Para encontrar la pregunta actual y la fecha de su próximo reporte.' },
     keeps: {
-      title: 'No se guarda ni se envía nada',
+      title: 'El texto de las páginas no se guarda ni se envía',
       body: 'Solo se conserva la fecha, y usted la confirma.',
     },
     acts: { title: 'Nunca actúa por usted', body: 'No toca, no escribe ni completa nada.' },
@@ -487,6 +493,7 @@ export const es: Messages = {
     openSettings: 'Abrir ajustes de accesibilidad',
     settingsFailed: 'Abra los ajustes de su teléfono y luego Accesibilidad.',
     enterDate: 'Ingresar mi fecha a mano',
+    enabledElsewhere: '¿Lo activó en los ajustes del teléfono?',
     turnOff: 'Desactivar',
     turnedOff: 'El modo asistido está desactivado',
     unavailableTitle: 'El modo asistido no está disponible',
@@ -625,7 +632,9 @@ export const es: Messages = {
     title: 'Eliminar todo',
     heading: 'Esto no se puede deshacer',
     consequences:
-      'Esto elimina de su teléfono:\n- sus fechas, hojas de trabajo, notas y pasos marcados\n- todos sus recordatorios\n- sus ajustes y su clave de recuperación\nLos archivos que exportó se quedan donde los guardó. Para leer las notas de esos archivos después, copie primero su clave de recuperación en “Exportar”.',
+      'Esto elimina de su teléfono:\n- sus fechas, hojas de trabajo, notas y pasos marcados\n- todos sus recordatorios\n- sus ajustes y su clave de recuperación\nLos archivos que exportó se quedan donde los guardó.',
+    keyAdvice:
+      'Para leer las notas de esos archivos después, copie primero su clave de recuperación en “Exportar”.',
     word: 'eliminar',
     fieldLabel: 'Escriba “{{word}}” para confirmar',
     wrongWord: 'Primero escriba la palabra “{{word}}”.',

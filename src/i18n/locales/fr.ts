@@ -59,8 +59,7 @@ export const fr: Messages = {
     saved: 'Enregistré',
     saving: 'En cours…',
     failed: 'Non enregistré',
-    failedMessage:
-      'Votre dernier changement n’est pas encore enregistré. Gardez l’appli ouverte et libérez de l’espace sur votre téléphone.',
+    failedMessage: 'Gardez l’appli ouverte et libérez de l’espace.',
   },
   discard: {
     title: 'Abandonner vos changements?',
@@ -76,10 +75,11 @@ export const fr: Messages = {
     tooLong: 'Raccourcissez ce texte à {{maxLength}} caractères. Il en compte {{length}}.',
     dateRequired: 'Choisissez une date.',
     offsetRange: 'Inscrivez un nombre entier de 0 à {{max}}.',
-    renewalTooLate: 'Choisissez un jour avant la date principale.',
+    renewalTooLate: 'Choisissez une date qui précède l’échéance.',
   },
   notes: {
     label: 'Note privée',
+    forbiddenNumberHint: 'Il ressemble à un numéro d’assurance sociale. Effacez-le pour enregistrer.',
     add: 'Ajouter une note',
     unavailable: 'Note non disponible',
     unavailableHint:
@@ -105,7 +105,7 @@ export const fr: Messages = {
       'Cette appli indépendante donne de l’information générale, pas des conseils. Les règles changent : consultez la page officielle et vos propres lettres.',
   },
   home: {
-    invitationTitle: 'Gardez vos dates limites à l’œil',
+    invitationTitle: 'Suivez vos échéances',
     invitationMessage:
       'Ajoutez un permis, un renouvellement ou votre prochaine déclaration d’assurance-emploi. Recevez un rappel avant chaque date.',
     worksheet: 'Ma feuille de travail',
@@ -208,7 +208,8 @@ export const fr: Messages = {
       none: 'Pas encore comparé à la page officielle',
     },
     changesOften: 'Cela change souvent. Consultez la page officielle.',
-    changesOftenAsOf: 'Cela change souvent. Date de l’information : {{date}}.',
+    changesOftenAsOf:
+      'Ces règles changent souvent. Date de notre information\u00A0: {{date}}. Vérifiez la page officielle.',
   },
   links: {
     offline: 'Vous êtes hors ligne; la page officielle s’ouvrira quand vous aurez une connexion',
@@ -266,6 +267,7 @@ export const fr: Messages = {
     noMatchMessage: 'Vos autres dates sont toujours là.',
     showAll: 'Voir toutes les dates',
     groups: { passed: 'Passées', soon: '30 prochains jours', later: 'Plus tard', done: 'Réglées' },
+    statuses: { passed: 'Date passée', done: 'Réglée' },
     categories: {
       all: 'Toutes',
       ei: 'Assurance-emploi',
@@ -294,8 +296,7 @@ export const fr: Messages = {
     reminderCount_many: '{{count}} de rappels',
     reminderCount_other: '{{count}} rappels',
     noReminder: 'Aucun rappel',
-    allRemindersPast:
-      'Ces rappels sont tous déjà passés. Vous n’en recevrez donc aucun. Choisissez un délai plus court ou une date plus lointaine.',
+    allRemindersPast: 'Ces rappels sont tous déjà passés. Vous n’en recevrez aucun.',
     noReminderChosen: 'Vous ne recevrez aucun rappel pour cette date.',
     addRenewal: 'Me rappeler aussi de commencer tôt',
     renewalHint: 'C’est notre suggestion, pas une date limite officielle.',
@@ -328,6 +329,7 @@ export const fr: Messages = {
     next: 'Rappel {{date}} à {{time}}',
     noneAhead: 'Aucun rappel à venir',
     off: 'Rappels désactivés',
+    uncertain: 'Rappel peut-être non programmé',
     allow: 'Autoriser les notifications',
     notRequested: 'Autorisez les notifications pour recevoir vos rappels.',
     denied:
@@ -368,20 +370,21 @@ export const fr: Messages = {
       'Inscrivez la date que Service Canada vous a donnée pour votre prochaine déclaration. Nous vous faisons un rappel toutes les deux semaines.',
     setDate: 'Inscrire ma date de déclaration',
     nextReport: 'Prochaine déclaration',
-    confirmed: 'Confirmée',
+    report: 'Déclaration à l’assurance-emploi',
+    confirmed: 'Date confirmée',
     unconfirmed: 'À confirmer',
     stillToSend: 'À envoyer',
     openPage: 'Ouvrir la page officielle',
     markSent: 'J’ai envoyé ma déclaration',
     markedSent: 'Déclaration marquée comme envoyée',
-    confirmDate: 'Confirmer',
+    confirmDate: 'Confirmer la date',
     dateConfirmed: 'Date de déclaration confirmée',
     editDate: 'Modifier la date',
     checkDate: 'Est-ce la date que le site officiel vous a donnée? Confirmez-la ou modifiez-la.',
     anotherMayWait:
       'Une autre déclaration vous attend peut-être. Vérifiez la date sur le site officiel, puis confirmez-la ou modifiez-la.',
     officialPages: 'Pages officielles',
-    dateTitle: 'Quand est votre prochaine déclaration?',
+    dateTitle: 'Quelle est la date de votre prochaine déclaration?',
     dateMessage: 'Inscrivez le premier jour où vous pouvez l’envoyer, tel que Service Canada vous l’a donné.',
     dateLabel: 'Date de la prochaine déclaration',
     pastDate: 'Cette date est passée. La déclaration sera donc marquée « À envoyer ».',
@@ -424,7 +427,7 @@ export const fr: Messages = {
     },
     overlap:
       'Ces dates chevauchent celles de votre feuille « {{period}} ». Vous pouvez quand même continuer.',
-    progress: 'Réponses : {{completedCount}} sur {{totalCount}}',
+    progress: '{{completedCount}}/{{totalCount}}\u00A0réponses',
     privateHint: 'Cette feuille est seulement pour vous. Inscrivez vos réponses sur le site officiel.',
     question: 'Question {{order}}',
     highlighted: 'Affichée sur le site officiel',
@@ -439,6 +442,7 @@ export const fr: Messages = {
     pay: 'Paie avant déductions',
     employerPhone: 'Téléphone de l’employeur',
     detail: '{{label}} : {{value}}',
+    notEntered: 'Non inscrit',
     review: 'Revoir mes réponses',
     reviewTitle: 'Mes réponses',
     reviewHint:
@@ -452,6 +456,7 @@ export const fr: Messages = {
   assisted: {
     title: 'Mode assisté',
     statuses: {
+      unsupported: 'Hors service',
       off: 'Désactivé',
       waiting: 'À vous d’agir',
       on: 'Activé',
@@ -459,6 +464,7 @@ export const fr: Messages = {
       unavailable: 'Non disponible',
     },
     headings: {
+      unsupported: 'Votre navigateur n’est pas compatible',
       off: 'Laissez l’appli repérer la date de votre prochaine déclaration',
       waiting: 'Encore une étape, dans les réglages de votre téléphone',
       on: 'Le mode assisté est activé',
@@ -473,7 +479,7 @@ export const fr: Messages = {
       body: 'Pour trouver la question en cours et la date de votre prochaine déclaration.',
     },
     keeps: {
-      title: 'Rien n’est conservé ni envoyé',
+      title: 'Le texte des pages n’est ni conservé ni envoyé',
       body: 'Seule la date est gardée, et c’est vous qui la confirmez.',
     },
     acts: {
@@ -495,6 +501,7 @@ export const fr: Messages = {
     openSettings: 'Ouvrir les réglages d’accessibilité',
     settingsFailed: 'Ouvrez les réglages de votre téléphone, puis Accessibilité.',
     enterDate: 'Inscrire ma date moi-même',
+    enabledElsewhere: 'L’avez-vous activé dans les paramètres du téléphone?',
     turnOff: 'Désactiver',
     turnedOff: 'Le mode assisté est désactivé',
     unavailableTitle: 'Le mode assisté n’est pas disponible',
@@ -562,7 +569,7 @@ export const fr: Messages = {
       'Enregistrez vos dates, vos feuilles de travail et vos démarches dans un seul fichier, pour un nouveau téléphone ou par précaution.',
     recoveryKey: 'Clé de récupération',
     keyHint:
-      'Notez-la et gardez-la ailleurs que le fichier. Il vous la faut pour lire vos notes sur un autre téléphone. Nous ne pouvons pas la récupérer.',
+      'Notez-la et conservez-la séparément du fichier. Il vous la faut pour lire vos notes sur un autre téléphone. Nous ne pouvons pas la récupérer.',
     copyKey: 'Copier la clé',
     keyFailed:
       'Le stockage sécurisé de votre téléphone n’a pas répondu. L’exportation n’est donc pas encore possible.',
@@ -640,7 +647,8 @@ export const fr: Messages = {
     title: 'Tout supprimer',
     heading: 'Vous ne pourrez pas revenir en arrière',
     consequences:
-      'Ceci supprime de votre téléphone :\n- vos dates, feuilles de travail, notes et étapes cochées\n- tous vos rappels\n- vos réglages et votre clé de récupération\nLes fichiers exportés restent là où vous les avez mis. Pour lire leurs notes plus tard, copiez d’abord votre clé de récupération dans « Exporter ».',
+      'Ceci supprime de votre téléphone :\n- vos dates, feuilles de travail, notes et étapes cochées\n- tous vos rappels\n- vos réglages et votre clé de récupération\nLes fichiers exportés restent là où vous les avez mis.',
+    keyAdvice: 'Pour lire leurs notes plus tard, copiez d’abord votre clé de récupération dans « Exporter ».',
     word: 'supprimer',
     fieldLabel: 'Tapez « {{word}} » pour confirmer',
     wrongWord: 'Tapez d’abord le mot « {{word}} ».',

@@ -83,6 +83,7 @@ describe('messages identical to English', () => {
         'search.kinds.guide',
         'search.kinds.service',
         'guides.title',
+        'guides.filters.immigration',
         'guides.topics.immigration',
         'guides.jurisdictions.quebec',
         'guides.readingTime_one',

@@ -6,7 +6,14 @@ import { Input } from './Input';
 
 export interface TextFieldProps extends Pick<
   TextInputProps,
-  'placeholder' | 'multiline' | 'inputMode' | 'autoCapitalize' | 'autoCorrect' | 'autoFocus'
+  | 'placeholder'
+  | 'multiline'
+  | 'inputMode'
+  | 'autoCapitalize'
+  | 'autoCorrect'
+  | 'autoFocus'
+  | 'submitBehavior'
+  | 'enterKeyHint'
 > {
   ref?: Ref<TextInput>;
   label: string;

@@ -48,6 +48,9 @@ export function ValidatedTextField({
     <TextField
       {...props}
       onBlur={handleBlur}
+      hint={
+        isErrorShown && textError.code === 'forbiddenNumber' ? t('notes.forbiddenNumberHint') : props.hint
+      }
       error={isErrorShown ? describeTextError(textError, t) : error}
     />
   );

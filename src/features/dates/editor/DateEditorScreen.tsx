@@ -8,12 +8,13 @@ import { Button, IconButton } from '../../../ui/Button';
 import { Deferred } from '../../../ui/Deferred';
 import { Screen } from '../../../ui/Screen';
 import { ScreenHeader } from '../../../ui/ScreenHeader';
+import { useTheme } from '../../../ui/theme';
 import { useCloseScreen } from '../../../ui/useCloseScreen';
 import { useDiscardConfirmation } from '../../../ui/useDiscardConfirmation';
 import { useDeleteDate } from '../useDeleteDate';
 import { DateActions, DateStatusBanner } from './DateActions';
 import { type DateFormValues, getTemplateValues } from './dateForm';
-import { CategoryField, DateAndTimeFields, NoteField, RepeatField, TitleField } from './DateFields';
+import { CategoryField, DayField, NoteField, RepeatField, TimeOfDayField, TitleField } from './DateFields';
 import { ReminderFields } from './ReminderFields';
 import { RenewalFields, TemplateHint, TemplateSources, TemplateSuggestions } from './TemplateFields';
 import { useInitialValues } from './useInitialValues';
@@ -35,9 +36,10 @@ function DiscardGuard({
 
 export function DateEditorScreen({ navigation, route }: ScreenProps<'DateEditor'>): ReactElement {
   const { t, language } = useTranslator();
+  const { isTextLarge } = useTheme();
   const { trackedDates } = useStore();
   const [trackedDate] = useState(() => trackedDates.find(route.params.dateId ?? ''));
-  const { control, handleSubmit, getValues, reset } = useForm<DateFormValues>({
+  const { control, handleSubmit, getValues, reset, setFocus } = useForm<DateFormValues>({
     defaultValues: useInitialValues(route.params),
   });
   const deleteDate = useDeleteDate();
@@ -45,7 +47,11 @@ export function DateEditorScreen({ navigation, route }: ScreenProps<'DateEditor'
   const saveDate = useSaveDate(trackedDate?.id, closeScreen);
 
   function applyTemplate(template: DateTemplate): void {
-    reset({ ...getValues(), ...getTemplateValues(template, language) }, { keepDefaultValues: true });
+    reset(
+      { ...getValues(), ...getTemplateValues(template, language) },
+      { keepDefaultValues: true, keepFieldsRef: true },
+    );
+    setFocus('date');
   }
 
   function handleDelete(): void {
@@ -62,11 +68,13 @@ export function DateEditorScreen({ navigation, route }: ScreenProps<'DateEditor'
       <DiscardGuard control={control} isEnabled={!isClosing} />
       {trackedDate && <DateStatusBanner dateId={trackedDate.id} />}
       <TitleField control={control} />
+      {!isTextLarge && <TemplateHint control={control} />}
+      <DayField control={control} />
+      {isTextLarge && <TemplateHint control={control} />}
       {!trackedDate && <TemplateSuggestions control={control} onSelect={applyTemplate} />}
-      <TemplateHint control={control} />
-      <DateAndTimeFields control={control} />
+      <TimeOfDayField control={control} />
+      <ReminderFields control={control} storedDate={trackedDate?.date} />
       <RenewalFields control={control} />
-      <ReminderFields control={control} />
       <Deferred>
         <RepeatField control={control} />
         <CategoryField control={control} />

@@ -31,12 +31,15 @@ export function TitleField({ control }: DateFormProps): ReactElement {
       value={value}
       onChangeText={onChange}
       rule={findTitleError}
+      multiline
+      submitBehavior="blurAndSubmit"
+      enterKeyHint="done"
       isErrorImmediate={fieldState.invalid}
     />
   );
 }
 
-export function DateAndTimeFields({ control }: DateFormProps): ReactElement {
+export function DayField({ control }: DateFormProps): ReactElement {
   const { t } = useTranslator();
   const {
     field: { ref, value, onChange },
@@ -46,19 +49,21 @@ export function DateAndTimeFields({ control }: DateFormProps): ReactElement {
     name: 'date',
     rules: { required: t('fieldErrors.dateRequired'), deps: 'renewalDate' },
   });
-  const { field: time } = useController({ control, name: 'time' });
   return (
-    <>
-      <DateField
-        ref={ref}
-        label={t('dates.fields.date')}
-        value={value}
-        onChange={onChange}
-        error={fieldState.error?.message}
-      />
-      <TimeField label={t('dates.fields.time')} value={time.value} onChange={time.onChange} />
-    </>
+    <DateField
+      ref={ref}
+      label={t('dates.fields.date')}
+      value={value}
+      onChange={onChange}
+      error={fieldState.error?.message}
+    />
   );
+}
+
+export function TimeOfDayField({ control }: DateFormProps): ReactElement {
+  const { t } = useTranslator();
+  const { field } = useController({ control, name: 'time' });
+  return <TimeField label={t('dates.fields.time')} value={field.value} onChange={field.onChange} />;
 }
 
 export function RepeatField({ control }: DateFormProps): ReactElement {

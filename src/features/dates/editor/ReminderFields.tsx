@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
+import { useToday } from '../../../adapters/useClock';
+import type { LocalDate } from '../../../domain/localDate';
 import {
   type DateTiming,
   MAX_OFFSET_DAYS,
@@ -35,8 +37,12 @@ function ReminderPreview({ timing }: { timing: DateTiming }): ReactElement {
   return <TriggerList triggers={triggers} />;
 }
 
-export function ReminderFields({ control }: DateFormProps): ReactElement {
+export function ReminderFields({
+  control,
+  storedDate,
+}: DateFormProps & { storedDate: LocalDate | undefined }): ReactElement {
   const { t } = useTranslator();
+  const today = useToday();
   const [date, time, repeat] = useWatch({ control, name: ['date', 'time', 'repeat'] });
   const { field: offsets } = useController({ control, name: 'offsetsDays' });
   const {
@@ -52,6 +58,8 @@ export function ReminderFields({ control }: DateFormProps): ReactElement {
         t('fieldErrors.offsetRange', { max: MAX_OFFSET_DAYS }),
     },
   });
+  // The banner at the top of the editor already says that this date has passed.
+  const isKnownToBePast = date === storedDate && repeat === 'none' && date < today;
   const offsetsDays = offsets.value;
   const options = [...new Set([...PRESET_OFFSETS_DAYS, ...offsetsDays])].sort((left, right) => left - right);
 
@@ -95,7 +103,7 @@ export function ReminderFields({ control }: DateFormProps): ReactElement {
           autoFocus
         />
       )}
-      {date !== null && (
+      {date !== null && !isKnownToBePast && (
         <ReminderPreview
           timing={{ date, time, repeat, remindOffsetsDays: listOffsetsDays({ offsetsDays, customOffset }) }}
         />
