@@ -10,7 +10,6 @@ const transformedPackages = [
   'tinybase',
   '@noble',
   'lucide-react-native',
-  '@shopify/flash-list',
 ];
 const transformIgnorePatterns = [
   `/node_modules/(?!(${transformedPackages.join('|')}))`,

@@ -16,7 +16,7 @@ const VARIANTS = {
   'es-large': { language: 'es', colorScheme: 'light', viewport: { width: 320, height: 720 }, textScale: 2 },
 } as const;
 
-/** A recycling list only estimates its height until its rows render, so this takes several passes. */
+/** A virtualized list only estimates its height until its rows render, so this takes several passes. */
 async function growViewportToContent(page: Page): Promise<void> {
   const viewport = await page.evaluate(() => ({ width: window.innerWidth, height: window.innerHeight }));
   while (viewport.height < MAX_CAPTURE_HEIGHT) {

@@ -4,12 +4,15 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
-jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
-  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
-  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 2000 }),
-  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 2000 }),
-  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 72 }),
-}));
+// Without layout events a list would never render past its first batch.
+jest.mock('react-native/Libraries/Lists/FlatList', () => {
+  const { createElement } = jest.requireActual('react');
+  const { default: FlatList } = jest.requireActual('react-native/Libraries/Lists/FlatList');
+  return {
+    __esModule: true,
+    default: (props) => createElement(FlatList, { ...props, initialNumToRender: 30 }),
+  };
+});
 
 // React Native sets this at start-up and its Jest preset does not. Without it, React Navigation takes its
 // server path and updates its callbacks after passive effects, later than on a phone.

@@ -37,7 +37,7 @@ export const HOME_STATES: ScreenState[] = [
   {
     name: 'home-passed-date',
     scenario: 'passedDate',
-    runSteps: (app, t) => app.expectText(t('dates.groups.passed')),
+    runSteps: (app, t) => app.expectText(t('dates.statuses.passed')),
   },
   {
     name: 'home-checklist-in-progress',

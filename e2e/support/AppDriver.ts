@@ -75,7 +75,7 @@ export class AppDriver {
     await this.tapLocator(this.getControl(label, role).first());
   }
 
-  /** Taps a row of a recycling list, which renders the row only once it is near the viewport. */
+  /** Taps a row of a virtualized list, which renders the row only once it is near the viewport. */
   async tapListRow(label: string): Promise<void> {
     await waitForStableLayout(this.page);
     while ((await this.getControl(label).count()) === 0) {

@@ -1,23 +1,14 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import {
-  type ReactElement,
-  type ReactNode,
-  useCallback,
-  useDeferredValue,
-  useEffect,
-  useMemo,
-  useRef,
-} from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactElement, type ReactNode, useCallback, useEffect, useMemo, useRef } from 'react';
+import { FlatList, Keyboard, StyleSheet, View } from 'react-native';
 import { useContentColumnStyle } from './Screen';
 import { Text } from './Text';
 import { useTheme } from './theme';
 import { radius, spacing } from './tokens';
 
-interface ListItem {
-  id: string;
-  kind?: string;
-}
+/** The screen's transition starts with its first commit, so that commit holds only the top rows. */
+const FIRST_COMMIT_CELL_COUNT = 4;
+const CELL_BATCH_SIZE = 6;
+const RENDERED_VIEWPORT_COUNT = 5;
 
 export interface ListGroup<Item> {
   heading?: string;
@@ -28,7 +19,7 @@ type Cell<Item> = { key: string } & (
   { type: 'heading'; heading: string } | { type: 'item'; item: Item; isFirst: boolean; isLast: boolean }
 );
 
-function toCells<Item extends ListItem>(groups: ListGroup<Item>[]): Cell<Item>[] {
+function toCells<Item extends { id: string }>(groups: ListGroup<Item>[]): Cell<Item>[] {
   return groups.flatMap(({ heading = '', items }): Cell<Item>[] => {
     const itemCells = items.map((item, index): Cell<Item> => ({
       key: `${heading}/${item.id}`,
@@ -45,7 +36,7 @@ function toCells<Item extends ListItem>(groups: ListGroup<Item>[]): Cell<Item>[]
 
 interface GroupedListProps<Item> {
   groups: ListGroup<Item>[];
-  /** Every visible row renders again when this changes, so keep it stable. */
+  /** Every mounted row renders again when this changes, so keep it stable. */
   renderItem: (item: Item) => ReactElement;
   header?: ReactNode;
   footer?: ReactNode;
@@ -55,20 +46,23 @@ interface GroupedListProps<Item> {
   scrollResetKey?: unknown;
 }
 
-// By default FlashList keeps the first visible row in place, which would hide rows inserted above it.
-const SCROLL_ANCHORING = { disabled: true };
-
-const FIRST_COMMIT_CELL_COUNT = 3;
-const FIRST_DRAW = { initialDrawBatchSize: FIRST_COMMIT_CELL_COUNT };
-
-function CellView<Item>({
-  cell,
+/** A virtualized list that draws each group as a card under its heading. */
+export function GroupedList<Item extends { id: string }>({
+  groups,
   renderItem,
-}: { cell: Cell<Item> } & Pick<GroupedListProps<Item>, 'renderItem'>): ReactElement {
+  header,
+  footer,
+  emptyContent,
+  scrollResetKey,
+}: GroupedListProps<Item>): ReactElement {
   const { colors } = useTheme();
-  return (
-    <View style={useContentColumnStyle()}>
-      {cell.type === 'heading' ? (
+  const cells = useMemo(() => toCells(groups), [groups]);
+  const listRef = useRef<FlatList<Cell<Item>>>(null);
+  const isScrolledRef = useRef(false);
+
+  const renderCell = useCallback(
+    ({ item: cell }: { item: Cell<Item> }) =>
+      cell.type === 'heading' ? (
         <Text variant="heading" isHeading style={styles.heading}>
           {cell.heading}
         </Text>
@@ -83,61 +77,29 @@ function CellView<Item>({
         >
           {renderItem(cell.item)}
         </View>
-      )}
-    </View>
-  );
-}
-
-const getCellKey = ({ key }: { key: string }): string => key;
-
-/** A cell is recycled only for an item of the same kind, whose component it can keep. */
-function getCellType(cell: Cell<ListItem>): string {
-  return cell.type === 'item' ? (cell.item.kind ?? cell.type) : cell.type;
-}
-
-/** A recycling list that draws each group as a card under its heading. */
-export function GroupedList<Item extends ListItem>({
-  groups,
-  renderItem,
-  header,
-  footer,
-  emptyContent,
-  scrollResetKey,
-}: GroupedListProps<Item>): ReactElement {
-  const columnStyle = useContentColumnStyle();
-  // The screen's transition starts with its first commit, so that commit holds only the top rows.
-  const isFirstCommit = useDeferredValue(false, true);
-  const allCells = useMemo(() => toCells(groups), [groups]);
-  const cells = useMemo(
-    () => (isFirstCommit ? allCells.slice(0, FIRST_COMMIT_CELL_COUNT) : allCells),
-    [allCells, isFirstCommit],
-  );
-  const listRef = useRef<FlashListRef<Cell<Item>>>(null);
-  const renderCell = useCallback(
-    ({ item }: { item: Cell<Item> }) => <CellView cell={item} renderItem={renderItem} />,
-    [renderItem],
+      ),
+    [renderItem, colors],
   );
 
   useEffect(() => {
-    const list = listRef.current;
-    if (list && list.getAbsoluteLastScrollOffset() > 0) list.scrollToOffset({ offset: 0, animated: false });
+    if (isScrolledRef.current) listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [scrollResetKey]);
 
   return (
-    <FlashList
+    <FlatList
       ref={listRef}
       data={cells}
-      keyExtractor={getCellKey}
-      getItemType={getCellType}
       renderItem={renderCell}
-      ListHeaderComponent={<View style={[columnStyle, styles.header]}>{header}</View>}
-      ListFooterComponent={footer ? <View style={columnStyle}>{footer}</View> : null}
-      ListEmptyComponent={<View style={columnStyle}>{emptyContent}</View>}
-      contentContainerStyle={styles.content}
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
-      overrideProps={FIRST_DRAW}
+      ListHeaderComponent={<View style={styles.header}>{header}</View>}
+      ListFooterComponent={<View>{footer}</View>}
+      ListEmptyComponent={<View>{emptyContent}</View>}
+      contentContainerStyle={[useContentColumnStyle(), styles.content]}
+      initialNumToRender={FIRST_COMMIT_CELL_COUNT}
+      maxToRenderPerBatch={CELL_BATCH_SIZE}
+      windowSize={RENDERED_VIEWPORT_COUNT}
+      onScroll={({ nativeEvent }) => (isScrolledRef.current = nativeEvent.contentOffset.y > 0)}
+      onScrollBeginDrag={Keyboard.dismiss}
       keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
     />
   );
 }

@@ -21,10 +21,7 @@ interface SwipeToDeleteProps {
   testID: string;
 }
 
-/**
- * A short swipe toward the start edge shows a Delete button, and a long one deletes. In a recycling
- * list, give it the record's id as `key`, so that a reused cell starts closed.
- */
+/** A short swipe toward the start edge shows a Delete button, and a long one deletes. */
 export function SwipeToDelete({ children, onDelete, testID }: SwipeToDeleteProps): ReactElement {
   const { colors, isTextLarge } = useTheme();
   const { t, direction } = useTranslator();

@@ -17,6 +17,7 @@ import { Icon } from '../../ui/Icon';
 import { RevealedView } from '../../ui/RevealingScrollView';
 import { CheckMark } from '../../ui/Row';
 import { Text } from '../../ui/Text';
+import { useTheme } from '../../ui/theme';
 import { spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 
@@ -82,6 +83,7 @@ export const StepItem = memo(function StepItem({
   onOpenChange,
 }: StepItemProps): ReactElement {
   const { language } = useTranslator();
+  const { isTextLarge } = useTheme();
   const { haptics } = useAdapters();
   const store = useStore();
   const tickId = getTickId(checklist.id, step.id);
@@ -109,12 +111,16 @@ export const StepItem = memo(function StepItem({
           label={title}
           aria-expanded={isOpen}
           onPress={() => onOpenChange(isOpen ? null : step.id)}
-          style={styles.toggle}
+          style={[styles.toggle, isTextLarge && styles.tightToggle]}
         >
-          <Text variant="bodyStrong" color={isTicked ? 'textMuted' : 'text'} style={styles.title}>
+          <Text
+            variant={isTextLarge ? 'secondaryStrong' : 'bodyStrong'}
+            color={isTicked ? 'textMuted' : 'text'}
+            style={styles.title}
+          >
             {title}
           </Text>
-          <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} />
+          <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} size={isTextLarge ? 14 : 20} />
         </Touchable>
       </View>
       {isOpen && <StepDetails checklist={checklist} step={step} />}
@@ -133,6 +139,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
     paddingEnd: spacing.lg,
   },
+  tightToggle: { gap: spacing.xs, paddingEnd: spacing.sm },
   title: { flex: 1 },
   details: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
 });

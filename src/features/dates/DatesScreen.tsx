@@ -34,7 +34,7 @@ const SwipeableDateRow = memo(function SwipeableDateRow(entry: DateEntry): React
   const deleteDate = useDeleteDate();
   const handleDelete = (): void => deleteDate(entry.trackedDate);
   return (
-    <SwipeToDelete key={entry.id} testID={`swipe-${entry.trackedDate.title}`} onDelete={handleDelete}>
+    <SwipeToDelete testID={`swipe-${entry.trackedDate.title}`} onDelete={handleDelete}>
       {(isSwiped) => <DateRow entry={entry} isDisabled={isSwiped} onDelete={handleDelete} />}
     </SwipeToDelete>
   );
