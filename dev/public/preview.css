@@ -39,7 +39,8 @@ body {
 /* A native stack keeps the screens under the top one laid out, with their scroll positions. */
 .phone div[aria-hidden='true'][style*='display: none'] {
   display: flex !important;
-  visibility: hidden;
+  content-visibility: hidden;
+  opacity: 0;
 }
 
 /* A phone shows no scroll bar at rest, and no focus ring inside a text field. */

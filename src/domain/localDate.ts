@@ -8,22 +8,25 @@ const DAY_MS = 86_400_000;
 
 // Arithmetic runs on UTC midnights, where every day is 24 hours long.
 function toUtcDate(date: LocalDate): Date {
-  return new Date(`${date}T00:00:00Z`);
+  return new Date(Date.UTC(getYear(date), Number(date.slice(5, 7)) - 1, Number(date.slice(8))));
 }
 
 function fromUtcDate(utcDate: Date): LocalDate {
-  return utcDate.toISOString().slice(0, 10);
+  return formatLocalDate(utcDate.getUTCFullYear(), utcDate.getUTCMonth(), utcDate.getUTCDate());
 }
 
 function padNumber(value: number, length = 2): string {
   return String(value).padStart(length, '0');
 }
 
+function formatLocalDate(year: number, monthIndex: number, day: number): LocalDate {
+  return `${padNumber(year, 4)}-${padNumber(monthIndex + 1)}-${padNumber(day)}`;
+}
+
 /** Accepts only a day that exists, from 1900 to 2199. */
 export function isLocalDate(text: string): boolean {
-  if (!/^(19|20|21)\d\d-\d\d-\d\d$/.test(text)) return false;
-  const utcDate = toUtcDate(text);
-  return !Number.isNaN(utcDate.getTime()) && fromUtcDate(utcDate) === text;
+  // An impossible day rolls over into the next month, and so does not survive the round trip.
+  return /^(19|20|21)\d\d-\d\d-\d\d$/.test(text) && fromUtcDate(toUtcDate(text)) === text;
 }
 
 export function isLocalTime(text: string): boolean {
@@ -31,7 +34,7 @@ export function isLocalTime(text: string): boolean {
 }
 
 export function toLocalDate(instant: Date): LocalDate {
-  return `${padNumber(instant.getFullYear(), 4)}-${padNumber(instant.getMonth() + 1)}-${padNumber(instant.getDate())}`;
+  return formatLocalDate(instant.getFullYear(), instant.getMonth(), instant.getDate());
 }
 
 export function toLocalTime(instant: Date): LocalTime {

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 
 /** Goes back one render after `closeScreen`, so that `isClosing` can lift a discard confirmation first. */
 export function useCloseScreen(): { isClosing: boolean; closeScreen: () => void } {
@@ -8,5 +8,6 @@ export function useCloseScreen(): { isClosing: boolean; closeScreen: () => void 
   useEffect(() => {
     if (isClosing) navigation.goBack();
   }, [isClosing, navigation]);
-  return { isClosing, closeScreen: () => setIsClosing(true) };
+  const closeScreen = useCallback(() => setIsClosing(true), []);
+  return { isClosing, closeScreen };
 }
