@@ -69,7 +69,7 @@ module.exports = defineConfig([
   ]),
   expoConfig,
   { rules: { 'no-nested-ternary': 'error', 'no-empty': 'error' } },
-  { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  { files: ['**/*.config.js', 'dev/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   {
     files: ['**/*.{ts,tsx}'],
     rules: {
