@@ -78,10 +78,11 @@ export class AppDriver {
   /** Taps a row of a virtualized list, which renders the row only once it is near the viewport. */
   async tapListRow(label: string): Promise<void> {
     await waitForStableLayout(this.page);
-    while ((await this.getControl(label).count()) === 0) {
-      const hasScrolled = await scrollDown(this.page);
-      if (!hasScrolled) break;
-    }
+    // The end of the list is not final: more rows render on a timer.
+    await expect(async () => {
+      if ((await this.getControl(label).count()) === 0) await scrollDown(this.page);
+      expect(await this.getControl(label).count()).toBeGreaterThan(0);
+    }).toPass({ intervals: [0], timeout: 40_000 });
     await this.tap(label);
   }
 

@@ -23,6 +23,7 @@ export async function scrollDown(page: Page): Promise<boolean> {
   const hasScrolled = await page.evaluate(() => {
     const scrollView = [...document.querySelectorAll('div')].find(
       (element) =>
+        element.checkVisibility() &&
         element.scrollHeight - element.clientHeight - element.scrollTop > 1 &&
         getComputedStyle(element).overflowY === 'auto',
     );
@@ -38,7 +39,7 @@ export function measureHiddenHeight(page: Page): Promise<number> {
   return page.evaluate(() => {
     const root = document.querySelector('.scrim') ?? document;
     const hiddenHeights = [...root.querySelectorAll('div')]
-      .filter((element) => getComputedStyle(element).overflowY === 'auto')
+      .filter((element) => element.checkVisibility() && getComputedStyle(element).overflowY === 'auto')
       .map((element) => element.scrollHeight - element.clientHeight);
     return Math.max(0, ...hiddenHeights);
   });
