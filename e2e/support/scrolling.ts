@@ -18,9 +18,9 @@ export async function waitForStableLayout(page: Page): Promise<void> {
   });
 }
 
-/** Scrolls the screen down by one viewport. Returns false when it was already at its end. */
-export async function scrollDown(page: Page): Promise<boolean> {
-  const hasScrolled = await page.evaluate(() => {
+/** Scrolls the screen down by one viewport. */
+export async function scrollDown(page: Page): Promise<void> {
+  await page.evaluate(() => {
     const scrollView = [...document.querySelectorAll('div')].find(
       (element) =>
         element.checkVisibility() &&
@@ -28,10 +28,8 @@ export async function scrollDown(page: Page): Promise<boolean> {
         getComputedStyle(element).overflowY === 'auto',
     );
     scrollView?.scrollBy(0, scrollView.clientHeight);
-    return scrollView !== undefined;
   });
   await waitForStableLayout(page);
-  return hasScrolled;
 }
 
 /** Returns the height in dp of the content that does not fit in the foremost screen, sheet or dialog. */

@@ -128,7 +128,7 @@ export function Screen({ children, footer, secondaryFooter, ...frameProps }: Scr
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   content: { flexGrow: 1, gap: spacing.md, paddingTop: spacing.sm, paddingBottom: spacing.xl },
-  notices: { flexGrow: 0, maxHeight: '45%' },
+  notices: { flexGrow: 0, maxHeight: '65%' },
   footer: { gap: spacing.sm },
   filledFooter: { paddingTop: spacing.sm, paddingBottom: spacing.md },
 });

@@ -27,7 +27,7 @@ export function SourceCard({ sourceId }: { sourceId: string }): ReactElement {
     >
       <Text variant="secondaryStrong">{pageTitle ?? siteName}</Text>
       <Text variant="secondary" color="textMuted">
-        {pageTitle === undefined ? host : `${siteName} · ${host}`}
+        {pageTitle === undefined ? host : `${siteName}\n${host}`}
       </Text>
       {isUnchecked ? (
         <IconLine icon="triangle-alert" color="warning">

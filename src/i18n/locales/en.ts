@@ -569,7 +569,7 @@ export const en = {
     noReportDate: 'None',
     fromFile: 'From the file',
     keyHint:
-      'It was shown when you exported. Without it you get everything except notes, and can restore them later.',
+      'It was shown when you exported. Without it you get everything except notes, hours, pay and employer phones. You can restore those later.',
     incompleteKey:
       'The key has 32 letters and digits. Check it, or clear this field to restore without notes.',
     wrongKey: 'This key does not match this file. Check it, or clear this field to restore without notes.',

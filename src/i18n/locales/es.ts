@@ -260,7 +260,7 @@ export const es: Messages = {
     editTitle: 'Editar fecha',
     emptyTitle: 'Aún no hay fechas',
     emptyMessage: 'Anote aquí sus vencimientos y plazos, y reciba un recordatorio antes de cada uno.',
-    startFrom: 'O elija un trámite o documento',
+    startFrom: 'Empiece con un trámite o documento',
     filter: 'Filtrar por categoría',
     noMatchTitle: 'No hay fechas en esta categoría',
     noMatchMessage: 'Sus otras fechas siguen aquí.',
@@ -599,7 +599,7 @@ export const es: Messages = {
     noReportDate: 'Ninguno',
     fromFile: 'Del archivo',
     keyHint:
-      'Se mostró cuando exportó. Sin ella recupera todo menos las notas, y puede restaurarlas después.',
+      'Se mostró cuando exportó. Sin ella recupera todo menos las notas, las horas, el pago y los teléfonos de empleadores. Puede restaurarlos después.',
     incompleteKey:
       'La clave tiene 32 letras y números. Revísela, o deje este campo vacío para restaurar sin notas.',
     wrongKey:

@@ -369,8 +369,8 @@ export const fr: Messages = {
     invitationMessage:
       'Inscrivez la date que Service Canada vous a donnée pour votre prochaine déclaration. Nous vous faisons un rappel toutes les deux semaines.',
     setDate: 'Inscrire ma date de déclaration',
-    nextReport: 'Prochaine déclaration',
-    report: 'Déclaration à l’assurance-emploi',
+    nextReport: 'Prochaine déclaration d’assurance-emploi',
+    report: 'Déclaration d’assurance-emploi',
     confirmed: 'Date confirmée',
     unconfirmed: 'À confirmer',
     stillToSend: 'À envoyer',
@@ -611,7 +611,7 @@ export const fr: Messages = {
     noReportDate: 'Aucune',
     fromFile: 'Selon le fichier',
     keyHint:
-      'Elle était affichée au moment d’exporter. Sans elle, vous retrouvez tout sauf les notes, que vous pourrez restaurer plus tard.',
+      'Elle était affichée au moment d’exporter. Sans elle, vous retrouvez tout sauf les notes, les heures, la paie et les numéros des employeurs. Vous pourrez les restaurer plus tard.',
     incompleteKey:
       'La clé compte 32 lettres et chiffres. Vérifiez-la, ou videz ce champ pour restaurer sans les notes.',
     wrongKey:
