@@ -78,10 +78,13 @@ export class AppDriver {
   /** Taps a row of a virtualized list, which renders the row only once it is near the viewport. */
   async tapListRow(label: string): Promise<void> {
     await waitForStableLayout(this.page);
-    // The end of the list is not final: more rows render on a timer.
+    const row = this.getControl(label);
+    // More rows render on a timer, and a row outside the viewport can be unmounted again.
     await expect(async () => {
-      if ((await this.getControl(label).count()) === 0) await scrollDown(this.page);
-      expect(await this.getControl(label).count()).toBeGreaterThan(0);
+      if ((await row.count()) === 0) await scrollDown(this.page);
+      await row.evaluateAll((elements) => elements[0]?.scrollIntoView({ block: 'center' }));
+      await waitForStableLayout(this.page);
+      expect(await row.count()).toBeGreaterThan(0);
     }).toPass({ intervals: [0], timeout: 40_000 });
     await this.tap(label);
   }
